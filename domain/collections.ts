@@ -1,0 +1,23 @@
+import type { LocalDate } from "./schemas";
+
+/** The collections under `facilities/{facilityId}`. */
+export type CollectionName =
+  | "staff"
+  | "classes"
+  | "children"
+  | "guardians"
+  | "attendance"
+  | "parentEntries"
+  | "dailyEntries"
+  | "lateAdditions"
+  | "sleepChecks"
+  | "rollCalls"
+  | "notices"
+  | "noticeReads"
+  | "staffPosts"
+  | "pushDeliveries";
+
+/** The document id of a child's attendance day, parent entry and daily entry. */
+export function getChildDayId(childId: string, date: LocalDate): string {
+  return `${childId}_${date}`;
+}

@@ -1,0 +1,17 @@
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function getInitials(name: string): string {
+  const firstLetters = name
+    .normalize()
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0] ?? "");
+  const initials = firstLetters.length > 1 ? [firstLetters[0], firstLetters.at(-1)] : firstLetters;
+  return initials.join("").toUpperCase();
+}
+
+export function sortByName<TItem extends { name: string }>(items: readonly TItem[]): TItem[] {
+  return [...items].sort((first, second) => first.name.localeCompare(second.name));
+}
