@@ -1,0 +1,36 @@
+import { StatusBar } from "expo-status-bar";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { ServicesContext, type AppServices } from "../contexts/ServicesContext";
+import { SessionContext, SignInContext } from "../contexts/SessionContext";
+import { ActiveThemeContext, useSystemTheme } from "../hooks/useActiveTheme";
+import type { SignInStore } from "../stores/signInStore";
+import { GestureRoot } from "./GestureRoot";
+import { createLazyScreen } from "./navigation/lazyScreen";
+import { WorkspaceGate } from "./WorkspaceGate";
+
+const SignInScreen = createLazyScreen(async () => (await import("./account/SignInScreen")).SignInScreen);
+
+export function AppRoot({ services, signInStore }: { services: AppServices; signInStore: SignInStore }) {
+  const theme = useSystemTheme();
+  const state = useStore(signInStore.store);
+  return (
+    <ServicesContext value={services}>
+      <SignInContext value={signInStore}>
+        <ActiveThemeContext value={theme}>
+          <GestureRoot style={{ flex: 1, backgroundColor: theme.colors.page }}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar style="light" />
+              {state.status === "signedOut" && <SignInScreen {...state} />}
+              {state.status === "signedIn" && (
+                <SessionContext value={state.session}>
+                  <WorkspaceGate />
+                </SessionContext>
+              )}
+            </SafeAreaProvider>
+          </GestureRoot>
+        </ActiveThemeContext>
+      </SignInContext>
+    </ServicesContext>
+  );
+}

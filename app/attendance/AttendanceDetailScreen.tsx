@@ -1,0 +1,33 @@
+import UserRound from "lucide-react-native/icons/user-round";
+import { AttendanceDetail } from "../../components/attendance/AttendanceDetail";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { Loaded } from "../../components/ui/Loaded";
+import { Screen } from "../../components/ui/Screen";
+import { formatDate } from "../../domain/time/zonedTime";
+import { useAttendanceRows } from "../../hooks/attendance/useAttendanceRows";
+import { getLoadedData, mapLoadState } from "../../stores/loadState";
+import type { StackScreenProps } from "../navigation/routeTypes";
+
+export function AttendanceDetailScreen({ route }: StackScreenProps<"AttendanceDetail">) {
+  const { classId, date, childId } = route.params;
+  const rowState = mapLoadState(useAttendanceRows(classId, date), (rows) =>
+    rows.find(({ day }) => day.childId === childId),
+  );
+  return (
+    <Screen title={getLoadedData(rowState)?.name ?? "Attendance"} subtitle={formatDate(date)}>
+      <Loaded state={rowState}>
+        {(row) =>
+          row ? (
+            <AttendanceDetail row={row} />
+          ) : (
+            <EmptyState
+              icon={UserRound}
+              title="This child is not in this class"
+              message="They may have moved to another class. Go back to see who is here."
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

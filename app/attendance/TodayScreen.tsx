@@ -1,0 +1,101 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import CalendarOff from "lucide-react-native/icons/calendar-off";
+import Users from "lucide-react-native/icons/users";
+import { useState } from "react";
+import { ClassScreen } from "../../components/account/ClassScreen";
+import { NoClassScreen } from "../../components/account/NoClassScreen";
+import { AttendanceBoard } from "../../components/attendance/AttendanceBoard";
+import { CountPills } from "../../components/attendance/CountPills";
+import { Banner } from "../../components/ui/Banner";
+import { DateBar } from "../../components/ui/DateBar";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { IconButton } from "../../components/ui/IconButton";
+import { Loaded } from "../../components/ui/Loaded";
+import { MESSAGES } from "../../constants/messages";
+import { useWorkspace } from "../../contexts/WorkspaceContext";
+import { countAttendance, type CountCategory } from "../../domain/attendance/attendanceCounts";
+import type { ClassRoom } from "../../domain/office/classRoom";
+import { isFacilityOpen } from "../../domain/office/facility";
+import { formatDate } from "../../domain/time/zonedTime";
+import { useAttendanceRows } from "../../hooks/attendance/useAttendanceRows";
+import { useMissingDayCreation } from "../../hooks/attendance/useMissingDayCreation";
+import { useIsTablet } from "../../hooks/useIsTablet";
+import { useSelectedClass } from "../../hooks/useSelectedClass";
+import { useViewedDate } from "../../hooks/useViewedDate";
+import { getLoadedData } from "../../stores/loadState";
+import type { TabScreenProps } from "../navigation/routeTypes";
+
+function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & { classRoom: ClassRoom }) {
+  const { facility } = useWorkspace();
+  const isTablet = useIsTablet();
+  const { date, today, setDate } = useViewedDate(route.params?.date, navigation.setParams);
+  const [filter, setFilter] = useState<CountCategory>("expected");
+  const [isDateBarOpen, setIsDateBarOpen] = useState(false);
+  const rowsState = useAttendanceRows(classRoom.id, date);
+  const days = getLoadedData(rowsState)?.map((row) => row.day);
+  const isToday = date === today;
+  useMissingDayCreation(classRoom.id, today);
+
+  const dateBar = <DateBar date={date} today={today} onChange={setDate} />;
+  return (
+    <ClassScreen
+      classRoom={classRoom}
+      subtitle={formatDate(date)}
+      actions={
+        isTablet
+          ? dateBar
+          : isToday && (
+              <IconButton
+                variant="header"
+                icon={CalendarDays}
+                label="Earlier days"
+                onPress={() => setIsDateBarOpen(!isDateBarOpen)}
+              />
+            )
+      }
+      headerContent={
+        <>
+          {!isTablet && (isDateBarOpen || !isToday) && dateBar}
+          <CountPills counts={days ? countAttendance(days) : null} selected={filter} onSelect={setFilter} />
+        </>
+      }
+    >
+      {!isFacilityOpen(facility, date) && (
+        <Banner
+          isInset
+          tone="info"
+          icon={CalendarOff}
+          message={`${facility.name} ${isToday ? "is closed today" : "was closed on this day"}.`}
+        />
+      )}
+      <Loaded
+        state={rowsState}
+        empty={
+          <EmptyState
+            icon={Users}
+            title={MESSAGES.noChildren}
+            message="An admin adds children in the Office."
+          />
+        }
+      >
+        {(rows) => (
+          <AttendanceBoard
+            rows={rows}
+            isToday={isToday}
+            filter={filter}
+            onOpenDetail={(childId) =>
+              navigation.navigate("AttendanceDetail", { classId: classRoom.id, date, childId })
+            }
+          />
+        )}
+      </Loaded>
+    </ClassScreen>
+  );
+}
+
+export function TodayScreen(props: TabScreenProps<"Today">) {
+  const { selectedClass } = useSelectedClass();
+  if (!selectedClass)
+    return <NoClassScreen title="Today" onOpenOffice={() => props.navigation.navigate("Office")} />;
+  return <ClassToday {...props} key={selectedClass.id} classRoom={selectedClass} />;
+}

@@ -1,0 +1,1 @@
+export { AttendanceDetailScreen } from "./AttendanceDetailScreen";

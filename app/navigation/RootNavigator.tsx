@@ -1,0 +1,72 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, useState } from "react";
+import { useSession } from "../../contexts/SessionContext";
+import { useWorkspace } from "../../contexts/WorkspaceContext";
+import { addDays } from "../../domain/time/zonedTime";
+import { useActiveTheme } from "../../hooks/useActiveTheme";
+import { useToday } from "../../hooks/useNow";
+import { useSelectedClass } from "../../hooks/useSelectedClass";
+import { ClassPickerScreen } from "../account/ClassPickerScreen";
+import { preloadScreens } from "./lazyScreen";
+import type { StackParamList } from "./routeTypes";
+import { STACK_ROUTES } from "./stackRoutes";
+import { TabNavigator } from "./TabNavigator";
+import { TAB_ROUTES } from "./tabRoutes";
+
+/** Long enough for Today to draw first. */
+const PRELOAD_DELAY_MS = 500;
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+function getPathsByName(routes: { name: string; path: string }[]): Record<string, string> {
+  return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+}
+
+const LINKING: LinkingOptions<StackParamList> = {
+  prefixes: ["plumlet://"],
+  config: {
+    initialRouteName: "Tabs",
+    screens: { Tabs: { screens: getPathsByName(TAB_ROUTES) }, ...getPathsByName(STACK_ROUTES) },
+  },
+};
+
+/** The class picker comes first. It does not interrupt later, such as when an admin adds the first class. */
+function TabsScreen() {
+  const { availableClasses, selectedClass } = useSelectedClass();
+  const needsClass = !selectedClass && availableClasses.length > 0;
+  const [hasEntered, setHasEntered] = useState(!needsClass);
+  if (!needsClass && !hasEntered) setHasEntered(true);
+  return hasEntered ? <TabNavigator /> : <ClassPickerScreen />;
+}
+
+export function RootNavigator() {
+  const { isDark } = useActiveTheme();
+  const { cache } = useSession();
+  const isAdmin = useWorkspace().user.role === "admin";
+  const today = useToday();
+
+  useEffect(() => {
+    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  useEffect(() => cache.evictResultsBefore(addDays(today, -1)), [cache, today]);
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={isDark ? DarkTheme : DefaultTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabsScreen} />
+        {STACK_ROUTES.filter(({ path }) => isAdmin || !path.startsWith("office/")).map(
+          ({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ),
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,50 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { ScrollView, View } from "react-native";
+import { TabButton } from "../../components/ui/TabButton";
+import { SPACING } from "../../constants/theme";
+import { createThemedStyles } from "../../hooks/useActiveTheme";
+import { TAB_ROUTES } from "./tabRoutes";
+
+const RAIL_WIDTH = 92;
+
+export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps & { isRail: boolean }) {
+  const styles = useStyles();
+  const buttons = TAB_ROUTES.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => (
+    <TabButton
+      key={name}
+      label={name}
+      icon={icon}
+      isSelected={state.routes[state.index]?.name === name}
+      onPress={() => navigation.navigate(name)}
+      style={!isRail && styles.barButton}
+    />
+  ));
+
+  if (!isRail)
+    return (
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {buttons}
+      </View>
+    );
+  return (
+    <View
+      style={[
+        styles.rail,
+        { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left, paddingTop: insets.top },
+      ]}
+    >
+      <ScrollView showsVerticalScrollIndicator={false}>
+        <View role="tablist" style={styles.railContent}>
+          {buttons}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { flexDirection: "row", borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  barButton: { flex: 1 },
+  rail: { borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  railContent: { gap: SPACING.small, paddingVertical: SPACING.gutter },
+}));

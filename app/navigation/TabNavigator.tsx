@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useWorkspace } from "../../contexts/WorkspaceContext";
+import { useIsTablet } from "../../hooks/useIsTablet";
+import type { TabParamList } from "./routeTypes";
+import { TabBar } from "./TabBar";
+import { TAB_ROUTES } from "./tabRoutes";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  const isAdmin = useWorkspace().user.role === "admin";
+  const isTablet = useIsTablet();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} isRail={isTablet} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? "left" : "bottom" }}
+    >
+      {TAB_ROUTES.filter(({ name }) => isAdmin || name !== "Office").map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}

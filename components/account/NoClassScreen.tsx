@@ -1,0 +1,40 @@
+import Users from "lucide-react-native/icons/users";
+import { useWorkspace } from "../../contexts/WorkspaceContext";
+import { useSelectedClass } from "../../hooks/useSelectedClass";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { EmptyState } from "../ui/EmptyState";
+import { Screen } from "../ui/Screen";
+import { ScrollContent } from "../ui/ScrollContent";
+import { ClassList } from "./ClassList";
+
+/** What a class's tab shows to a user who has not chosen a class, or has none to choose. */
+export function NoClassScreen({ title, onOpenOffice }: { title: string; onOpenOffice(): void }) {
+  const { user, facility } = useWorkspace();
+  const { availableClasses } = useSelectedClass();
+  return (
+    <Screen title={title} subtitle={facility.name}>
+      {availableClasses.length > 0 ? (
+        <ScrollContent>
+          <Card title="Choose a class">
+            <ClassList />
+          </Card>
+        </ScrollContent>
+      ) : user.role === "admin" ? (
+        <EmptyState
+          icon={Users}
+          title="No classes yet"
+          message="Import your roster or add a class in the Office."
+        >
+          <Button label="Open the Office" onPress={onOpenOffice} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon={Users}
+          title="You have no class yet"
+          message="Ask your facility’s admin to assign you to a class."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { SPACING } from "../../constants/theme";
+import { AppText } from "../ui/AppText";
+import { Gradient } from "../ui/Gradient";
+import { Logo } from "../ui/Logo";
+import { Column } from "../ui/Stack";
+
+/** The full-gradient frame of the screens that come before the navigator. */
+export function WelcomeLayout({ children }: { children: ReactNode }) {
+  return (
+    <Gradient style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <SafeAreaView style={styles.fill}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Column gap="small" style={styles.brand}>
+              <Logo />
+              <AppText role="heading" variant="display" color="onSolid">
+                Plumlet
+              </AppText>
+              <AppText color="onSolid">The day’s care, in one place</AppText>
+            </Column>
+            {children}
+          </ScrollView>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    justifyContent: "center",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 440,
+    gap: SPACING.large,
+    padding: 20,
+  },
+  brand: { alignItems: "center" },
+});

@@ -1,0 +1,48 @@
+import UserRound from "lucide-react-native/icons/user-round";
+import { useState } from "react";
+import { useWorkspace } from "../../contexts/WorkspaceContext";
+import type { AttendanceRow } from "../../domain/attendance/attendanceRows";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { ScrollContent } from "../ui/ScrollContent";
+import { HistoryCard } from "./HistoryCard";
+import { buildAbsenceForm, buildPickupNoteForm, buildTimeForm } from "./intentForms";
+import { IntentSheet, type IntentForm } from "./IntentSheet";
+import { StatusCard } from "./StatusCard";
+import { SyncProblemCards } from "./SyncProblemCards";
+import { TimesCard } from "./TimesCard";
+
+export function AttendanceDetail({ row }: { row: AttendanceRow }) {
+  const { timezone } = useWorkspace().facility;
+  const [form, setForm] = useState<IntentForm | null>(null);
+  const day = row.ownDay;
+  const noteVerb = day.pickupNote ? "Edit" : "Add";
+  return (
+    <ScrollContent>
+      <SyncProblemCards row={row} />
+      <StatusCard row={row} onMarkAbsent={() => setForm(buildAbsenceForm(day))} />
+      <TimesCard
+        day={day}
+        timezone={timezone}
+        onEdit={(visitIndex, event) => setForm(buildTimeForm(day, visitIndex, event, timezone))}
+      />
+      <Card
+        title="Pick-up note"
+        icon={UserRound}
+        accessory={
+          <Button
+            variant="text"
+            label={noteVerb}
+            aria-label={`${noteVerb} pick-up note`}
+            onPress={() => setForm(buildPickupNoteForm(day))}
+          />
+        }
+      >
+        {day.pickupNote !== null && <AppText>{day.pickupNote}</AppText>}
+      </Card>
+      <HistoryCard day={day} timezone={timezone} />
+      {form && <IntentSheet day={day} form={form} onClose={() => setForm(null)} />}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,93 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { SPACING } from "../../constants/theme";
+import { useWorkspace } from "../../contexts/WorkspaceContext";
+import type { AttendanceRow } from "../../domain/attendance/attendanceRows";
+import { formatTime } from "../../domain/time/timeText";
+import { useIsTablet } from "../../hooks/useIsTablet";
+import { useNow, useToday } from "../../hooks/useNow";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { useStaffNames } from "../../hooks/useStaffNames";
+import { AppText } from "../ui/AppText";
+import { ChildTile, TILE_MARGIN } from "./ChildTile";
+import { describeStatus } from "./describeStatus";
+
+const PHONE_COLUMN_COUNT = 2;
+const MIN_TABLET_COLUMN_COUNT = 4;
+const TABLET_COLUMN_WIDTH = 225;
+const UNBOOKED_HEADING = "Not booked for this day";
+
+interface ChildGridProps {
+  rows: AttendanceRow[];
+  onPress(childId: string): void;
+  onOpenDetail(childId: string): void;
+}
+
+export function ChildGrid({ rows, onPress, onOpenDetail }: ChildGridProps) {
+  const { timezone } = useWorkspace().facility;
+  const { width } = useWindowDimensions();
+  const now = useNow();
+  const today = useToday();
+  const getStaffName = useStaffNames();
+  const handlePress = useStableCallback(onPress);
+  const handleOpenDetail = useStableCallback(onOpenDetail);
+  const columnCount = useIsTablet()
+    ? Math.max(MIN_TABLET_COLUMN_COUNT, Math.floor(width / TABLET_COLUMN_WIDTH))
+    : PHONE_COLUMN_COUNT;
+
+  const unbookedRows = rows.filter((row) => !row.day.booked);
+  const items = [
+    ...rows.filter((row) => row.day.booked),
+    ...(unbookedRows.length > 0 ? [UNBOOKED_HEADING, ...unbookedRows] : []),
+  ];
+
+  function getSyncNote({ unsyncedItems, waitingItems: [waitingItem] }: AttendanceRow): string | null {
+    if (unsyncedItems.some(({ sync }) => sync.status === "refused")) return "Not saved: tap to check";
+    return waitingItem ? `Waiting for ${getStaffName(waitingItem.action.authorId)}` : null;
+  }
+
+  function renderItem({ item }: { item: AttendanceRow | string }) {
+    if (typeof item === "string")
+      return (
+        <AppText variant="label" color="secondaryText" style={styles.heading}>
+          {item}
+        </AppText>
+      );
+    const { day, child } = item;
+    return (
+      <ChildTile
+        {...describeStatus(day, now, today, timezone)}
+        childId={day.childId}
+        name={item.name}
+        photoPath={child?.photoPath ?? null}
+        status={day.status}
+        dueText={day.expectedIn && `Due ${formatTime(day.expectedIn)}`}
+        allergies={child?.allergies ?? ""}
+        isUnsynced={item.unsyncedItems.length + item.waitingItems.length > 0}
+        syncNote={getSyncNote(item)}
+        onPress={handlePress}
+        onOpenDetail={handleOpenDetail}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      numColumns={columnCount}
+      renderItem={renderItem}
+      keyExtractor={(item) => (typeof item === "string" ? item : item.day.childId)}
+      getItemType={(item) => typeof item}
+      overrideItemLayout={(layout, item) => {
+        layout.span = typeof item === "string" ? columnCount : 1;
+      }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.gutter - TILE_MARGIN, paddingVertical: SPACING.small },
+  heading: { margin: TILE_MARGIN, marginTop: SPACING.gutter },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { LAYOUT, SPACING } from "../../constants/theme";
+
+/** A scrolling column of cards, at a readable width unless `isWide`. */
+export function ScrollContent({ isWide, children }: { isWide?: boolean; children: ReactNode }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, !isWide && styles.readable]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.medium, padding: SPACING.gutter },
+  readable: { width: "100%", maxWidth: LAYOUT.readableWidth, alignSelf: "center" },
+});
