@@ -1,0 +1,44 @@
+import type { PushReceiver } from "../../services/pushGateway";
+import type { KeyValueStorage } from "../../utils/storage";
+import { FAULT_KEYS } from "./faults";
+import { fetchPushes } from "./pushLog";
+
+const TOKEN_STORAGE_KEY = "plumlet-dev:pushToken";
+const POLL_INTERVAL_MS = 1_500;
+
+/** The device half of the local PushGateway. It polls the log that the local sender writes. */
+export function createLocalPushReceiver(
+  storage: KeyValueStorage,
+  createId: () => string,
+  host?: string,
+): PushReceiver {
+  return {
+    async register() {
+      if ((await storage.getItem(FAULT_KEYS.pushDenied)) === "true") return { status: "denied" };
+      const token = (await storage.getItem(TOKEN_STORAGE_KEY)) ?? `local-${createId()}`;
+      await storage.setItem(TOKEN_STORAGE_KEY, token);
+      return { status: "granted", token };
+    },
+
+    onReceive(listener) {
+      let deliveredUntilMs = Date.now();
+      let isListening = true;
+
+      async function deliverNewPushes(): Promise<void> {
+        const token = await storage.getItem(TOKEN_STORAGE_KEY);
+        for (const { payload, sentAtMs } of token ? await fetchPushes(token, host) : []) {
+          if (!isListening || sentAtMs <= deliveredUntilMs) continue;
+          deliveredUntilMs = sentAtMs;
+          listener(payload);
+        }
+      }
+
+      // A failed poll means that the device is offline. The next one delivers what it missed.
+      const timer = setInterval(() => deliverNewPushes().catch(() => undefined), POLL_INTERVAL_MS);
+      return () => {
+        isListening = false;
+        clearInterval(timer);
+      };
+    },
+  };
+}
