@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-function defineIdentifier(emptyMessage: string) {
+export function defineIdentifier(emptyMessage: string) {
   return v.pipe(v.string(), v.normalize("NFKC"), v.trim(), v.toLowerCase(), v.nonEmpty(emptyMessage));
 }
 

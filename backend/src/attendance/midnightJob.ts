@@ -4,6 +4,8 @@ import pLimit from "p-limit";
 import { buildDayEnds, type Facility } from "../../../domain/office/facility";
 import { getDateInZone } from "../../../domain/time/zonedTime";
 import { getFacilityReference, readFacility } from "../firestore";
+import { withdrawChildrenPastLeaveDate } from "../office/enrolment";
+import { runRosterTransaction } from "../office/rosterTransaction";
 import { createMissingDays } from "./createMissingDays";
 
 const MAX_CONCURRENT_FACILITIES = 16;
@@ -11,10 +13,15 @@ const MAX_CONCURRENT_FACILITIES = 16;
 /** Idempotent. `preparedDate` is written last, so that an interrupted run is repeated. */
 export async function prepareFacilityDay(facility: Facility, now: Date): Promise<void> {
   const today = getDateInZone(now, facility.timezone);
+  await withdrawChildrenPastLeaveDate(facility.id, today, now);
   await createMissingDays(facility, today);
-  await getFacilityReference(facility.id).update({
-    dayEnds: buildDayEnds(today, facility.timezone),
-    preparedDate: today,
+  await runRosterTransaction(facility.id, now, async ({ transaction, facility: latestFacility }) => {
+    // A time zone change during this run has written its own `dayEnds`, which must not be overwritten.
+    if (latestFacility.timezone !== facility.timezone) return;
+    transaction.update(getFacilityReference(facility.id), {
+      dayEnds: buildDayEnds(today, facility.timezone),
+      preparedDate: today,
+    });
   });
 }
 

@@ -1,0 +1,47 @@
+import { getFirestore } from "firebase-admin/firestore";
+import type { InputOf, issueAccountOperation } from "../../../domain/office/operations";
+import { staffUserSchema, type StaffUser } from "../../../domain/office/staff";
+import { deriveUid, findAccountByLogin, saveAuthAccount } from "../account/authAccounts";
+import { createPasswordDigest, getDigestReference } from "../account/issuedPassword";
+import { getCollection, parseDocument } from "../firestore";
+import { createRefusal } from "../refusals";
+import { resolveClassIds } from "./classes";
+
+async function isGuardianLogin(facilityId: string, loginId: string): Promise<boolean> {
+  const account = await findAccountByLogin(facilityId, loginId);
+  return account !== null && (await getCollection(facilityId, "guardians").doc(account.uid).get()).exists;
+}
+
+/** The staff document claims the login ID before Auth is changed, so two admins cannot issue the same one. */
+export async function issueAccount(
+  { requestId, password, ...profile }: InputOf<typeof issueAccountOperation>,
+  { facilityId }: { facilityId: string },
+): Promise<void> {
+  const staff = getCollection(facilityId, "staff");
+  const id = deriveUid(facilityId, "staff", requestId);
+  const digest = await createPasswordDigest(password);
+  const isHeldByGuardian = await isGuardianLogin(facilityId, profile.loginId);
+
+  const issuedUser = await getFirestore().runTransaction(async (transaction) => {
+    const holders = await transaction.get(staff.where("loginId", "==", profile.loginId));
+    if (isHeldByGuardian || holders.docs.some((holder) => holder.id !== id))
+      throw createRefusal("That login ID is taken. Choose another.", "loginId");
+    const storedUser = parseDocument(staffUserSchema, await transaction.get(staff.doc(id)));
+    const isLateRetry = storedUser !== null && !(storedUser.active && storedUser.mustChangePassword);
+    if (isLateRetry) return null;
+
+    const staffUser: StaffUser = {
+      ...profile,
+      id,
+      facilityId,
+      classIds: await resolveClassIds(transaction, facilityId, profile.classIds),
+      active: true,
+      mustChangePassword: true,
+      pushToken: null,
+    };
+    transaction.set(staff.doc(id), staffUser, { merge: true });
+    transaction.set(getDigestReference(facilityId, id), digest);
+    return staffUser;
+  });
+  if (issuedUser) await saveAuthAccount(issuedUser, password);
+}
