@@ -121,3 +121,32 @@ test("acceptance 8: an offline arrival shows as pending and syncs with its origi
     arrivedAt: facility.getInstant("09:12"),
   });
 });
+
+test("a double tap stamps one arrival, which the toast can undo", async ({ facility, openDevice }) => {
+  const device = await openDevice();
+  await device.signIn(facility);
+  const tile = new TodayPage(device).getTile("Ben Ito");
+
+  await tile.dblclick();
+  await device.getButton("Undo").click();
+
+  await expect(tile).toContainText("Overdue");
+  await expect
+    .poll(() => facility.readDocument(`attendance/ben_${facility.today}`))
+    .toMatchObject({ status: "expected", history: [{ intent: "arrive" }, { intent: "undoArrival" }] });
+});
+
+test("tapping a count filters the grid", async ({ facility, openDevice }) => {
+  await facility.mergeDocument(`attendance/ben_${facility.today}`, {
+    status: "absent",
+    absenceReason: "Holiday",
+  });
+  const device = await openDevice();
+  await device.signIn(facility);
+  const today = new TodayPage(device);
+
+  await today.getCount("Absent").click();
+
+  await expect(today.getTile("Ben Ito")).toBeVisible();
+  await expect(today.getTile("Amara Okoye")).toBeHidden();
+});

@@ -72,6 +72,16 @@ export class Device {
     );
   }
 
+  /** Counts every press on the page from now on. Returns a function that reads the count. `fill` is not a tap. */
+  async startTapCount() {
+    const counter = await this.page.evaluateHandle(() => {
+      const state = { tapCount: 0 };
+      document.addEventListener("pointerdown", () => (state.tapCount += 1), { capture: true });
+      return state;
+    });
+    return () => counter.evaluate((state) => state.tapCount);
+  }
+
   /** The number of actions in device storage that the server does not hold yet. */
   countUnsyncedActions() {
     return this.page.evaluate(
