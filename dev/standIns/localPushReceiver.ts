@@ -21,15 +21,16 @@ export function createLocalPushReceiver(
     },
 
     onReceive(listener) {
-      let deliveredUntilMs = Date.now();
+      const startedAtMs = Date.now();
+      let seenCount = 0;
       let isListening = true;
 
       async function deliverNewPushes(): Promise<void> {
         const token = await storage.getItem(TOKEN_STORAGE_KEY);
-        for (const { payload, sentAtMs } of token ? await fetchPushes(token, host) : []) {
-          if (!isListening || sentAtMs <= deliveredUntilMs) continue;
-          deliveredUntilMs = sentAtMs;
-          listener(payload);
+        const newPushes = (token ? await fetchPushes(token, host) : []).slice(seenCount);
+        seenCount += newPushes.length;
+        for (const { payload, sentAtMs } of newPushes) {
+          if (isListening && sentAtMs >= startedAtMs) listener(payload);
         }
       }
 
