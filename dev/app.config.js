@@ -1,1 +1,4 @@
-module.exports = require("../app.json");
+const { expo } = require("../app.json");
+
+// Asset paths are relative to the Expo root, which for development is this directory.
+module.exports = JSON.parse(JSON.stringify(expo).replaceAll("./assets/", "../assets/"));
