@@ -1,11 +1,13 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { ClassScreen } from "../../components/account/ClassScreen";
 import { NoClassScreen } from "../../components/account/NoClassScreen";
 import { AttendanceBoard } from "../../components/attendance/AttendanceBoard";
 import { CountPills } from "../../components/attendance/CountPills";
+import { MissingDepartureBanner } from "../../components/safety/MissingDepartureBanner";
 import { Banner } from "../../components/ui/Banner";
 import { DateBar } from "../../components/ui/DateBar";
 import { EmptyState } from "../../components/ui/EmptyState";
@@ -19,6 +21,7 @@ import { isFacilityOpen } from "../../domain/office/facility";
 import { formatDate } from "../../domain/time/zonedTime";
 import { useAttendanceRows } from "../../hooks/attendance/useAttendanceRows";
 import { useMissingDayCreation } from "../../hooks/attendance/useMissingDayCreation";
+import { usePreloadedContacts } from "../../hooks/safety/useContacts";
 import { useIsTablet } from "../../hooks/useIsTablet";
 import { useSelectedClass } from "../../hooks/useSelectedClass";
 import { useViewedDate } from "../../hooks/useViewedDate";
@@ -26,15 +29,17 @@ import { getLoadedData } from "../../stores/loadState";
 import type { TabScreenProps } from "../navigation/routeTypes";
 
 function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & { classRoom: ClassRoom }) {
+  const classId = classRoom.id;
   const { facility } = useWorkspace();
   const isTablet = useIsTablet();
   const { date, today, setDate } = useViewedDate(route.params?.date, navigation.setParams);
   const [filter, setFilter] = useState<CountCategory>("expected");
   const [isDateBarOpen, setIsDateBarOpen] = useState(false);
-  const rowsState = useAttendanceRows(classRoom.id, date);
+  const rowsState = useAttendanceRows(classId, date);
   const days = getLoadedData(rowsState)?.map((row) => row.day);
   const isToday = date === today;
-  useMissingDayCreation(classRoom.id, today);
+  useMissingDayCreation(classId, today);
+  usePreloadedContacts(days ? classId : null);
 
   const dateBar = <DateBar date={date} today={today} onChange={setDate} />;
   return (
@@ -42,16 +47,23 @@ function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & 
       classRoom={classRoom}
       subtitle={formatDate(date)}
       actions={
-        isTablet
-          ? dateBar
-          : isToday && (
-              <IconButton
-                variant="header"
-                icon={CalendarDays}
-                label="Earlier days"
-                onPress={() => setIsDateBarOpen(!isDateBarOpen)}
-              />
-            )
+        <>
+          {isTablet && dateBar}
+          {!isTablet && isToday && (
+            <IconButton
+              variant="header"
+              icon={CalendarDays}
+              label="Earlier days"
+              onPress={() => setIsDateBarOpen(!isDateBarOpen)}
+            />
+          )}
+          <IconButton
+            variant="header"
+            icon={ClipboardCheck}
+            label="Roll call"
+            onPress={() => navigation.navigate("RollCall", { classId })}
+          />
+        </>
       }
       headerContent={
         <>
@@ -83,12 +95,17 @@ function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & 
             rows={rows}
             isToday={isToday}
             filter={filter}
-            onOpenDetail={(childId) =>
-              navigation.navigate("AttendanceDetail", { classId: classRoom.id, date, childId })
-            }
+            onOpenDetail={(childId) => navigation.navigate("AttendanceDetail", { classId, date, childId })}
           />
         )}
       </Loaded>
+      {/* Banners sit below the grid, so that one appearing moves no tile. */}
+      <MissingDepartureBanner
+        classId={classId}
+        onOpenDetail={(day) =>
+          navigation.navigate("AttendanceDetail", { classId, date: day.date, childId: day.childId })
+        }
+      />
     </ClassScreen>
   );
 }

@@ -2,12 +2,13 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { useState } from "react";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { AttendanceRow } from "../../domain/attendance/attendanceRows";
+import { FollowUpCard } from "../safety/FollowUpCard";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
-import { ScrollContent } from "../ui/ScrollContent";
+import { CardColumns } from "../ui/CardColumns";
 import { HistoryCard } from "./HistoryCard";
-import { buildAbsenceForm, buildPickupNoteForm, buildTimeForm } from "./intentForms";
+import { buildAbsenceForm, buildCallForm, buildPickupNoteForm, buildTimeForm } from "./intentForms";
 import { IntentSheet, type IntentForm } from "./IntentSheet";
 import { StatusCard } from "./StatusCard";
 import { SyncProblemCards } from "./SyncProblemCards";
@@ -18,15 +19,26 @@ export function AttendanceDetail({ row }: { row: AttendanceRow }) {
   const [form, setForm] = useState<IntentForm | null>(null);
   const day = row.ownDay;
   const noteVerb = day.pickupNote ? "Edit" : "Add";
-  return (
-    <ScrollContent>
+  const statusCards = (
+    <>
       <SyncProblemCards row={row} />
       <StatusCard row={row} onMarkAbsent={() => setForm(buildAbsenceForm(day))} />
+      {row.child && (
+        <FollowUpCard
+          child={row.child}
+          day={row.day}
+          onLogCall={(contact) => setForm(buildCallForm(row.day, contact))}
+        />
+      )}
       <TimesCard
         day={day}
         timezone={timezone}
         onEdit={(visitIndex, event) => setForm(buildTimeForm(day, visitIndex, event, timezone))}
       />
+    </>
+  );
+  const recordCards = (
+    <>
       <Card
         title="Pick-up note"
         icon={UserRound}
@@ -42,7 +54,12 @@ export function AttendanceDetail({ row }: { row: AttendanceRow }) {
         {day.pickupNote !== null && <AppText>{day.pickupNote}</AppText>}
       </Card>
       <HistoryCard day={day} timezone={timezone} />
+    </>
+  );
+  return (
+    <>
+      <CardColumns first={statusCards} second={recordCards} />
       {form && <IntentSheet day={day} form={form} onClose={() => setForm(null)} />}
-    </ScrollContent>
+    </>
   );
 }

@@ -1,11 +1,12 @@
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { memo, useEffect, useRef } from "react";
+import { memo } from "react";
 import { View } from "react-native";
 import { RADIUS, SPACING } from "../../constants/theme";
 import type { AttendanceStatus } from "../../domain/attendance/attendanceDay";
 import { createThemedStyles, useActiveTheme } from "../../hooks/useActiveTheme";
+import { useTapLock } from "../../hooks/useTapLock";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { Icon } from "../ui/Icon";
@@ -52,16 +53,10 @@ export const ChildTile = memo(function ChildTile(props: ChildTileProps) {
   } = props;
   const styles = useStyles();
   const { fill, border } = useActiveTheme().tones[tone];
-  const lastChange = useRef({ childId, status, atMs: -Infinity });
-
-  useEffect(() => {
-    // The list recycles this component, and a new child in the cell is not a change of status.
-    const hasChanged = lastChange.current.childId === childId && lastChange.current.status !== status;
-    lastChange.current = { childId, status, atMs: hasChanged ? performance.now() : -Infinity };
-  }, [childId, status]);
+  const isLocked = useTapLock(childId, status, TAP_LOCK_MS);
 
   function handlePress() {
-    if (performance.now() - lastChange.current.atMs >= TAP_LOCK_MS) onPress(childId);
+    if (!isLocked()) onPress(childId);
   }
 
   const label = [

@@ -8,10 +8,12 @@ import type { AttendanceRow } from "../../domain/attendance/attendanceRows";
 import { formatTime } from "../../domain/time/timeText";
 import { useAttendanceActions } from "../../hooks/attendance/useAttendanceActions";
 import { useNow, useToday } from "../../hooks/useNow";
+import { AllergyBadge } from "../safety/AllergyBadge";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Stack";
 import { DepartureSheet } from "./DepartureSheet";
@@ -30,6 +32,8 @@ export function StatusCard({ row, onMarkAbsent }: { row: AttendanceRow; onMarkAb
     row.unsyncedItems.length > 0 && "Pending sync",
   ];
   const isToday = day.date === today;
+  // A colleague recorded the departure first, so there is nothing left to confirm.
+  if (isConfirmingDeparture && day.status !== "present") setIsConfirmingDeparture(false);
   return (
     <Card role="group" aria-label="Status">
       <Row gap="medium">
@@ -44,52 +48,57 @@ export function StatusCard({ row, onMarkAbsent }: { row: AttendanceRow; onMarkAb
           <AppText variant="caption" color="secondaryText">
             {details.filter(Boolean).join(" · ") || "No usual times"}
           </AppText>
+          <Row>
+            <AllergyBadge allergies={row.child?.allergies} />
+          </Row>
         </Column>
       </Row>
       {row.waitingItems.length === 0 && (
-        <Row wraps>
-          {isToday && day.status !== "present" && (
-            <Button
-              label="Arrived now"
-              icon={LogIn}
-              onPress={() => stampArrival(row)}
-              style={styles.button}
-            />
-          )}
-          {isToday && day.status === "present" && (
-            <Button
-              label="Leaving now"
-              icon={LogOut}
-              onPress={() => setIsConfirmingDeparture(true)}
-              style={styles.button}
-            />
-          )}
-          {day.arrivedAt && (
-            <Button
-              label={day.departedAt ? "Undo departure" : "Undo arrival"}
-              icon={Undo2}
-              variant="secondary"
-              onPress={() => undoLatestStamp(day)}
-              style={styles.button}
-            />
-          )}
-          {!day.arrivedAt && (
-            <Button
-              label={day.status === "absent" ? "Change reason" : "Mark absent"}
-              variant="secondary"
-              onPress={onMarkAbsent}
-              style={styles.button}
-            />
-          )}
-          {day.status === "absent" && (
-            <Button
-              label="Clear absence"
-              variant="secondary"
-              onPress={() => recordIntent(day, { type: "clearAbsence" })}
-              style={styles.button}
-            />
-          )}
-        </Row>
+        <DoubleTapGuard key={day.status}>
+          <Row wraps>
+            {isToday && day.status !== "present" && (
+              <Button
+                label="Arrived now"
+                icon={LogIn}
+                onPress={() => stampArrival(row)}
+                style={styles.button}
+              />
+            )}
+            {isToday && day.status === "present" && (
+              <Button
+                label="Leaving now"
+                icon={LogOut}
+                onPress={() => setIsConfirmingDeparture(true)}
+                style={styles.button}
+              />
+            )}
+            {day.arrivedAt && (
+              <Button
+                label={day.departedAt ? "Undo departure" : "Undo arrival"}
+                icon={Undo2}
+                variant="secondary"
+                onPress={() => undoLatestStamp(day)}
+                style={styles.button}
+              />
+            )}
+            {!day.arrivedAt && (
+              <Button
+                label={day.status === "absent" ? "Change reason" : "Mark absent"}
+                variant="secondary"
+                onPress={onMarkAbsent}
+                style={styles.button}
+              />
+            )}
+            {day.status === "absent" && (
+              <Button
+                label="Clear absence"
+                variant="secondary"
+                onPress={() => recordIntent(day, { type: "clearAbsence" })}
+                style={styles.button}
+              />
+            )}
+          </Row>
+        </DoubleTapGuard>
       )}
       {isConfirmingDeparture && <DepartureSheet row={row} onClose={() => setIsConfirmingDeparture(false)} />}
     </Card>

@@ -8,6 +8,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import type { Tone } from "../../constants/theme";
 import type { AttendanceDay } from "../../domain/attendance/attendanceDay";
 import {
+  findLatestCall,
   getLatePickupMinutes,
   getOverdueMinutes,
   isDepartureMissing,
@@ -39,11 +40,12 @@ export function describeStatus(
     return { text: `Departed ${formatTimeInZone(day.departedAt, timezone)}`, tone: "info", icon: LogOut };
   if (isDepartureMissing(day, today))
     return { text: "Departure missing", tone: "warning", icon: CircleAlert };
+  const callNote = findLatestCall(day) ? " · called" : "";
   if (day.arrivedAt) {
     const lateMinutes = getLatePickupMinutes(day, now, timezone);
     if (lateMinutes !== null)
       return {
-        text: `Present · pick-up ${formatDuration(lateMinutes)} late`,
+        text: `Present · pick-up ${formatDuration(lateMinutes)} late${callNote}`,
         tone: "warning",
         icon: CircleCheck,
       };
@@ -57,6 +59,10 @@ export function describeStatus(
   if (day.date < today) return { text: "Not recorded", tone: "neutral", icon: Clock };
   const overdueMinutes = getOverdueMinutes(day, now, timezone);
   if (overdueMinutes !== null)
-    return { text: `Overdue ${formatDuration(overdueMinutes)}`, tone: "warning", icon: AlarmClock };
+    return {
+      text: `Overdue ${formatDuration(overdueMinutes)}${callNote}`,
+      tone: "warning",
+      icon: AlarmClock,
+    };
   return { text: "Not yet arrived", tone: "neutral", icon: Clock };
 }

@@ -4,6 +4,7 @@ import { defineText, instantSchema, localDateSchema } from "../schemas";
 
 export const absenceReasonSchema = defineText(200, "Give a reason for the absence.");
 export const pickupNoteSchema = defineText(500);
+export const callOutcomeSchema = defineText(200, "Say how the call went.");
 
 /** Names the visit, so that a late replay can never change a different one. */
 const visitIndex = v.pipe(v.number(), v.integer(), v.minValue(0));
@@ -37,7 +38,7 @@ const attendanceIntentSchema = v.variant("type", [
   v.object({ type: v.literal("markAbsent"), reason: absenceReasonSchema, replaces: v.nullable(v.string()) }),
   v.object({ type: v.literal("clearAbsence") }),
   v.object({ type: v.literal("setPickupNote"), note: pickupNoteSchema, replaces: v.nullable(v.string()) }),
-  v.object({ type: v.literal("logCall"), guardianName: v.string(), outcome: v.string() }),
+  v.object({ type: v.literal("logCall"), guardianName: v.string(), outcome: callOutcomeSchema }),
 ]);
 export type AttendanceIntent = v.InferOutput<typeof attendanceIntentSchema>;
 export type IntentOfType<TType extends AttendanceIntent["type"]> = Extract<AttendanceIntent, { type: TType }>;

@@ -1,6 +1,6 @@
 import type { LocalDate } from "../schemas";
 import { getInstantInZone, getMinutesBetween, MINUTE_MS } from "../time/zonedTime";
-import type { AttendanceDay } from "./attendanceDay";
+import type { AttendanceDay, HistoryLine } from "./attendanceDay";
 
 const OVERDUE_AFTER_MS = 30 * MINUTE_MS;
 
@@ -20,4 +20,11 @@ export function getLatePickupMinutes(day: AttendanceDay, now: Date, timezone: st
 
 export function isDepartureMissing(day: AttendanceDay, today: LocalDate): boolean {
   return day.status === "present" && day.date < today;
+}
+
+/** The latest call logged about the child's present state. A call from before they arrived no longer counts. */
+export function findLatestCall(day: AttendanceDay): HistoryLine | undefined {
+  return day.history
+    .filter((line) => line.intent === "logCall" && (day.arrivedAt === null || line.at > day.arrivedAt))
+    .at(-1);
 }

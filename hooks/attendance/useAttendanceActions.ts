@@ -24,9 +24,13 @@ function createAttendanceActions(queue: ActionQueue, createStamp: () => ActionSt
   }
 
   /** Queues `intent` only if the rule accepts it on `day`, so that a form can show a refusal at once. */
-  function recordIntent(day: AttendanceDay, intent: AttendanceIntent): Outcome<AttendanceDay> {
+  function recordIntent(
+    day: AttendanceDay,
+    intent: AttendanceIntent,
+    stamp = createStamp(),
+  ): Outcome<AttendanceDay> {
     const action: AttendanceAction = {
-      ...createStamp(),
+      ...stamp,
       kind: "attendance",
       documentId: day.id,
       childId: day.childId,
@@ -75,7 +79,9 @@ function createAttendanceActions(queue: ActionQueue, createStamp: () => ActionSt
     adoptWaitingActions({ ownDay, waitingItems }: AttendanceRow): void {
       let day = ownDay;
       for (const { action } of waitingItems) {
-        const outcome = recordIntent(day, buildCorrectionIntent(day, action));
+        // With its id in the history, the colleague's action is skipped from now on, even after an undo.
+        const stamp = { ...createStamp(), id: action.id };
+        const outcome = recordIntent(day, buildCorrectionIntent(day, action), stamp);
         if (outcome.status === "accepted") day = outcome.value;
       }
     },

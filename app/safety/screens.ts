@@ -1,0 +1,2 @@
+export { RollCallScreen } from "./RollCallScreen";
+export { SafetyCardScreen } from "./SafetyCardScreen";

@@ -1,0 +1,81 @@
+import { useMemo } from "react";
+import { useWorkspace } from "../../contexts/WorkspaceContext";
+import { buildRollCallRoster } from "../../domain/safety/rollCallRoster";
+import { getClassAttendanceSource, getFacilityAttendanceSource } from "../../lib/attendance/sources";
+import type { DataSource, StoredDocument } from "../../lib/firebase/dataSource";
+import { getActiveChildrenSource, getClassChildrenSource } from "../../lib/office/sources";
+import { getClassContactsSource, getFacilityContactsSource } from "../../lib/safety/sources";
+import { useIsOnline } from "../useIsOnline";
+import { useLiveDocuments } from "../useLiveDocuments";
+import { useToday } from "../useNow";
+import { useQueueItems } from "../useQueue";
+
+/** Every document that either source holds, from the newer one where both do. A roll call never waits for both. */
+function useMergedDocuments<TDocument extends StoredDocument>(
+  facilitySource: DataSource<TDocument>,
+  classSource: DataSource<TDocument>,
+) {
+  const facilityState = useLiveDocuments(facilitySource);
+  const classState = useLiveDocuments(classSource);
+  return useMemo(() => {
+    const oldestFirst = [facilityState, classState]
+      .filter((state) => state.status === "ready")
+      .sort((first, second) => first.syncedAt.getTime() - second.syncedAt.getTime())
+      .flatMap((state) => state.data);
+    const documents = [...new Map(oldestFirst.map((document) => [document.id, document])).values()];
+    return { documents, facilityState, classState };
+  }, [facilityState, classState]);
+}
+
+/** Today's children of `classId`, or of the whole facility, from whatever the device holds. */
+export function useRollCallRoster(classId: string, isWholeFacility: boolean) {
+  const { facility, classes } = useWorkspace();
+  const date = useToday();
+  const isOnline = useIsOnline();
+  const children = useMergedDocuments(getActiveChildrenSource(), getClassChildrenSource(classId));
+  const days = useMergedDocuments(getFacilityAttendanceSource(date), getClassAttendanceSource(classId, date));
+  const guardians = useMergedDocuments(getFacilityContactsSource(), getClassContactsSource(classId));
+  const ownItems = useQueueItems("attendance");
+  const colleagueItems = useQueueItems("attendance", "colleagueItems");
+
+  return useMemo(() => {
+    const classIds = isWholeFacility ? classes.map((classRoom) => classRoom.id) : [classId];
+    const hasFacilityRoster = children.facilityState.status === "ready";
+    const hasClassRoster = children.classState.status === "ready";
+    const usesFacilityDays =
+      days.facilityState.status === "ready" && (isWholeFacility || days.classState.status !== "ready");
+    const daysState = usesFacilityDays ? days.facilityState : days.classState;
+    return {
+      date,
+      guardians: guardians.documents,
+      children: buildRollCallRoster({
+        facility,
+        date,
+        classIds,
+        children: children.documents,
+        storedDays: days.documents,
+        ownItems,
+        colleagueItems,
+      }),
+      /** Ready as soon as the device has any roster. */
+      loadState: hasFacilityRoster ? children.facilityState : children.classState,
+      unlistedClassIds: hasFacilityRoster ? [] : classIds.filter((id) => id !== classId || !hasClassRoster),
+      listSyncedAt: daysState.status === "ready" ? daysState.syncedAt : null,
+      isLive: isOnline && daysState.status === "ready" && daysState.isLive,
+    };
+  }, [
+    facility,
+    classes,
+    classId,
+    isWholeFacility,
+    date,
+    isOnline,
+    children,
+    days,
+    guardians,
+    ownItems,
+    colleagueItems,
+  ]);
+}
+
+export type RollCallRoster = ReturnType<typeof useRollCallRoster>;
