@@ -1,0 +1,2 @@
+export { BoardScreen } from "./BoardScreen";
+export { PostComposeScreen } from "./PostComposeScreen";

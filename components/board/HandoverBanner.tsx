@@ -1,0 +1,31 @@
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import { useWorkspace } from "../../contexts/WorkspaceContext";
+import { awaitsAcknowledgement, getExcerpt } from "../../domain/board/staffPost";
+import { isClassInAudience } from "../../domain/notices/audience";
+import { useLatestPosts } from "../../hooks/board/usePosts";
+import { Banner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+
+const EXCERPT_LENGTH = 160;
+
+/** The newest handover for the class that the user has not acknowledged. It draws nothing when there is none. */
+export function HandoverBanner({ classId, onPress }: { classId: string; onPress(postId: string): void }) {
+  const { user } = useWorkspace();
+  const handovers = useLatestPosts().filter(
+    (post) => awaitsAcknowledgement(post, user) && isClassInAudience(classId, post.classIds),
+  );
+  const [newest] = handovers;
+  if (!newest) return null;
+  const title = handovers.length === 1 ? "Handover" : `${handovers.length} handovers`;
+  return (
+    <Banner
+      isInset
+      tone="warning"
+      icon={ArrowLeftRight}
+      numberOfLines={1}
+      message={`${title}: ${getExcerpt(newest.text, EXCERPT_LENGTH)}`}
+    >
+      <Button variant="text" label="Read" aria-label="Read the handover" onPress={() => onPress(newest.id)} />
+    </Banner>
+  );
+}
