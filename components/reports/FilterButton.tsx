@@ -1,0 +1,43 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { LAYOUT, RADIUS, SPACING } from "../../constants/theme";
+import { createThemedStyles } from "../../hooks/useActiveTheme";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { Touchable } from "../ui/Touchable";
+
+interface FilterButtonProps {
+  /** The current value. */
+  text: string;
+  /** What pressing does, for screen readers. */
+  purpose: string;
+  onPress(): void;
+}
+
+export function FilterButton({ text, purpose, onPress }: FilterButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={`${text}, ${purpose}`} onPress={onPress} style={styles.button}>
+      <AppText variant="strong" color="onSolid" numberOfLines={2} style={styles.text}>
+        {text}
+      </AppText>
+      <Icon glyph={ChevronDown} size={18} color="onSolid" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 180,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.tiny,
+    minHeight: LAYOUT.touchTarget,
+    paddingHorizontal: SPACING.small,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.headerPill,
+  },
+  text: { textAlign: "center" },
+}));

@@ -1,0 +1,69 @@
+import { useMemo, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SPACING } from "../../constants/theme";
+import type { DateRange } from "../../domain/reports/dateRange";
+import type { RegisterColumn } from "../../domain/reports/register";
+import { listRegisterColumns } from "../../domain/reports/registerTotals";
+import { useIsTablet } from "../useIsTablet";
+import { useToday } from "../useNow";
+
+const DAYS_PER_WEEK = 7;
+const TOTAL_COLUMN_COUNT = 3;
+
+/** At the default text size. A phone has no total columns and shows the totals under the name. */
+const PHONE_WIDTHS = { minName: 124, minCell: 28, maxCell: 32, total: 0 };
+const TABLET_WIDTHS = { minName: 170, minCell: 24, maxCell: 44, total: 70 };
+
+export interface GridLayout {
+  /** The dates that fit on screen. */
+  columns: RegisterColumn[];
+  cellWidth: number;
+  /** Zero when there are no total columns. */
+  totalWidth: number;
+}
+
+export interface GridPaging {
+  pageIndex: number;
+  pageCount: number;
+  setPageIndex(pageIndex: number): void;
+}
+
+/** Shows the whole range where it fits, and otherwise as many whole weeks at a time as fit, starting at today. */
+export function useGridLayout({ from, to }: DateRange): { layout: GridLayout; paging: GridPaging } {
+  const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const widths = useIsTablet() ? TABLET_WIDTHS : PHONE_WIDTHS;
+  const today = useToday();
+  const allColumns = useMemo(() => listRegisterColumns({ from, to }), [from, to]);
+  // A column index, unlike a page index, still points at the same dates after a rotation.
+  const [shownColumnIndex, setShownColumnIndex] = useState(
+    allColumns.find(({ date }) => date === today)?.index ?? 0,
+  );
+
+  const totalWidth = widths.total * fontScale;
+  const rowWidth = width - insets.left - insets.right - 2 * SPACING.gutter;
+  const datesWidth = rowWidth - widths.minName - TOTAL_COLUMN_COUNT * totalWidth;
+  const fittingCount = Math.max(1, Math.floor(datesWidth / (widths.minCell * fontScale)));
+  const wholeWeeksCount = fittingCount - (fittingCount % DAYS_PER_WEEK) || fittingCount;
+  const pageSize = fittingCount >= allColumns.length ? allColumns.length : wholeWeeksCount;
+  const pageIndex = Math.floor(shownColumnIndex / pageSize);
+  const cellWidth = Math.floor(Math.min(datesWidth / pageSize, widths.maxCell * fontScale));
+
+  const layout = useMemo(
+    () => ({
+      columns: allColumns.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize),
+      cellWidth,
+      totalWidth,
+    }),
+    [allColumns, pageIndex, pageSize, cellWidth, totalWidth],
+  );
+  return {
+    layout,
+    paging: {
+      pageIndex,
+      pageCount: Math.ceil(allColumns.length / pageSize),
+      setPageIndex: (index) => setShownColumnIndex(index * pageSize),
+    },
+  };
+}
