@@ -24,28 +24,16 @@ function findOverlappingNap(naps: readonly Nap[], nap: Nap): Nap | undefined {
   );
 }
 
-/** A colleague's row for the same sleep as `nap`, which is in progress and is not in `naps` itself. */
-function findDuplicateNap(naps: readonly Nap[], nap: Nap): Nap | undefined {
-  if (nap.end !== null || naps.some(({ id }) => id === nap.id)) return undefined;
-  const other = findOverlappingNap(naps, nap);
-  return other && isWithinTolerance(other.start, nap.start) ? other : undefined;
+/** The stored row for the sleep that `nap` began: `nap` itself, or a colleague's duplicate of it. */
+function findStoredNap(naps: readonly Nap[], nap: Nap): Nap | undefined {
+  const overlappingNap = findOverlappingNap(naps, nap);
+  const duplicate =
+    overlappingNap && isWithinTolerance(overlappingNap.start, nap.start) ? overlappingNap : undefined;
+  return naps.find(({ id }) => id === nap.id) ?? duplicate;
 }
 
-export function applyNapChange(naps: readonly Nap[], change: ValueChange<Nap>): Outcome<Nap[]> {
-  const { before, after } = change;
-  if (!after) return applyRowChange(naps, change);
-
-  const duplicate = findDuplicateNap(naps, before ?? after);
-  if (duplicate && isWithinTolerance(duplicate.start, after.start)) {
-    if (after.end === null || (duplicate.end !== null && isWithinTolerance(duplicate.end, after.end)))
-      return skipChange();
-    return applyNapChange(naps, {
-      before: { ...duplicate, end: null },
-      after: { ...duplicate, end: after.end },
-    });
-  }
-
-  const outcome = applyRowChange(naps, change);
+function storeNap(naps: readonly Nap[], before: Nap | null, after: Nap): Outcome<Nap[]> {
+  const outcome = applyRowChange(naps, { before, after });
   if (outcome.status !== "accepted") return outcome;
   const nap = outcome.value.find(({ id }) => id === after.id) ?? after;
   if (nap.end !== null && nap.end < nap.start)
@@ -53,4 +41,19 @@ export function applyNapChange(naps: readonly Nap[], change: ValueChange<Nap>): 
   const overlappingNap = findOverlappingNap(outcome.value, nap);
   if (overlappingNap) return refuseChange(`This overlaps another nap: ${formatNap(overlappingNap)}.`);
   return acceptChange(outcome.value.sort((first, second) => first.start.localeCompare(second.start)));
+}
+
+function endNap(naps: readonly Nap[], openNap: Nap, end: TimeOfDay): Outcome<Nap[]> {
+  const nap = findStoredNap(naps, openNap) ?? openNap;
+  if (nap.end !== null && isWithinTolerance(nap.end, end)) return skipChange();
+  return storeNap(naps, { ...nap, end: null }, { ...nap, end });
+}
+
+export function applyNapChange(naps: readonly Nap[], change: ValueChange<Nap>): Outcome<Nap[]> {
+  const { before, after } = change;
+  if (!after) return applyRowChange(naps, change);
+  if (!before && after.end === null && findStoredNap(naps, after)) return skipChange();
+  if (before?.end === null && before.start === after.start && after.end !== null)
+    return endNap(naps, before, after.end);
+  return storeNap(naps, before, after);
 }

@@ -1,6 +1,8 @@
 import * as v from "valibot";
-import { actionBaseEntries } from "../queue/actionBase";
+import { getChildDayId } from "../collections";
+import { actionBaseEntries, type ActionStamp } from "../queue/actionBase";
 import { idSchema, localDateSchema } from "../schemas";
+import type { ChildDay } from "./dailyEntry";
 import { entryChangeSchema } from "./entryChange";
 import { entryRecordSchema } from "./entryRecord";
 
@@ -26,3 +28,19 @@ export const entryActionSchema = v.object({
   intent: entryIntentSchema,
 });
 export type EntryAction = v.InferOutput<typeof entryActionSchema>;
+
+export function createEntryAction(
+  stamp: ActionStamp,
+  { childId, classId, date }: ChildDay,
+  intent: EntryIntent,
+): EntryAction {
+  return {
+    ...stamp,
+    kind: "dailyEntry",
+    documentId: getChildDayId(childId, date),
+    childId,
+    classId,
+    date,
+    intent,
+  };
+}

@@ -2,10 +2,11 @@ import { randomUUID } from "node:crypto";
 import { createDailyEntry, type DailyEntry } from "../../domain/book/dailyEntry";
 import type { EntryAction } from "../../domain/book/entryAction";
 import type { Meal, Nap, Toilet } from "../../domain/book/entryRecord";
+import { buildEntryRow } from "../../domain/book/entryRows";
 import type { LateAddition } from "../../domain/book/lateAddition";
 import type { ParentEntry } from "../../domain/book/parentEntry";
 import type { SleepCheck } from "../../domain/sleep/sleepCheck";
-import { DATE, getInstant } from "./attendance";
+import { buildAttendanceDay, DATE, getInstant } from "./attendance";
 import { TOKYO } from "./office";
 
 function getChildDay({ childId = "amara", classId = "robins", date = DATE }) {
@@ -85,4 +86,13 @@ export function buildSleepCheck(overrides: Partial<SleepCheck> = {}): SleepCheck
     observations: [{ childId: "amara", childName: "Amara Okoye", position: "back" }],
     ...overrides,
   };
+}
+
+/** Amara's row in the book, with her present unless `dayOverrides` says otherwise. */
+export function buildTestEntryRow(sources = {}, dayOverrides = {}) {
+  const day = buildAttendanceDay({ status: "present", ...dayOverrides });
+  return buildEntryRow(
+    { name: day.childName, child: null, day },
+    { userId: "noor", isLocked: false, storedEntries: [], storedAdditions: [], queueItems: [], ...sources },
+  );
 }

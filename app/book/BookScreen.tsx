@@ -1,0 +1,76 @@
+import Users from "lucide-react-native/icons/users";
+import { ClassScreen } from "../../components/account/ClassScreen";
+import { NoClassScreen } from "../../components/account/NoClassScreen";
+import { BookList } from "../../components/book/BookList";
+import { BookSplitView } from "../../components/book/BookSplitView";
+import { DateBar } from "../../components/ui/DateBar";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { Loaded } from "../../components/ui/Loaded";
+import { MESSAGES } from "../../constants/messages";
+import { isEntryExpected, type EntryRow } from "../../domain/book/entryRows";
+import type { ClassRoom } from "../../domain/office/classRoom";
+import { useEntryRows } from "../../hooks/book/useEntryRows";
+import { useIsTablet } from "../../hooks/useIsTablet";
+import { useSelectedClass } from "../../hooks/useSelectedClass";
+import { useViewedDate } from "../../hooks/useViewedDate";
+import { getLoadedData } from "../../stores/loadState";
+import type { TabScreenProps } from "../navigation/routeTypes";
+
+function describeProgress(rows: EntryRow[]): string {
+  const expectedCount = rows.filter(isEntryExpected).length;
+  const sentCount = rows.filter(({ entry }) => entry.status !== "draft").length;
+  return expectedCount > 0
+    ? `Communication book · ${sentCount} of ${expectedCount} sent`
+    : "Communication book";
+}
+
+function ClassBook({ classRoom, navigation, route }: TabScreenProps<"Book"> & { classRoom: ClassRoom }) {
+  const classId = classRoom.id;
+  const isTablet = useIsTablet();
+  const { date, today, setDate } = useViewedDate(route.params?.date, navigation.setParams);
+  const rowsState = useEntryRows(classId, date);
+  const selectedChildId = isTablet ? route.params?.childId : undefined;
+
+  function openEntry(childId: string): void {
+    if (isTablet) navigation.setParams({ childId });
+    else navigation.navigate("ChildDayEntry", { classId, date, childId });
+  }
+
+  function renderRows(rows: EntryRow[]) {
+    const selection = { rows, selectedChildId, onSelect: openEntry };
+    const list = <BookList {...selection} classId={classId} date={date} />;
+    return isTablet ? <BookSplitView {...selection} list={list} /> : list;
+  }
+
+  const dateBar = <DateBar date={date} today={today} onChange={setDate} />;
+  return (
+    <ClassScreen
+      classRoom={classRoom}
+      subtitle={describeProgress(getLoadedData(rowsState) ?? [])}
+      actions={isTablet && dateBar}
+      headerContent={!isTablet && dateBar}
+    >
+      <Loaded
+        state={rowsState}
+        empty={
+          <EmptyState
+            icon={Users}
+            title={MESSAGES.noChildren}
+            message="An admin adds children in the Office."
+          />
+        }
+      >
+        {renderRows}
+      </Loaded>
+    </ClassScreen>
+  );
+}
+
+export function BookScreen(props: TabScreenProps<"Book">) {
+  const { selectedClass } = useSelectedClass();
+  if (!selectedClass)
+    return (
+      <NoClassScreen title="Communication book" onOpenOffice={() => props.navigation.navigate("Office")} />
+    );
+  return <ClassBook {...props} key={selectedClass.id} classRoom={selectedClass} />;
+}

@@ -1,0 +1,101 @@
+import Utensils from "lucide-react-native/icons/utensils";
+import { useState } from "react";
+import { Controller } from "react-hook-form";
+import * as v from "valibot";
+import { mealSchema, type Meal } from "../../domain/book/entryRecord";
+import { MEAL_AMOUNT_LABELS } from "../../domain/book/entryText";
+import { useEntryChanges } from "../../hooks/book/useEntryChanges";
+import { useRowFactory } from "../../hooks/book/useRowFactory";
+import { AllergyBadge } from "../safety/AllergyBadge";
+import { Field } from "../ui/Field";
+import { FormTextField } from "../ui/FormTextField";
+import { RadioGroup } from "../ui/RadioGroup";
+import { Select } from "../ui/Select";
+import { Row } from "../ui/Stack";
+import { ChangeSheet, type RowEdit, type RowSheetProps } from "./ChangeSheet";
+import { EntryLine } from "./EntryLine";
+import { MEAL_AMOUNT_OPTIONS } from "./entryOptions";
+import { SectionCard, type RecordCardProps } from "./SectionCard";
+
+const mealFormSchema = v.pick(mealSchema, ["item", "amount"]);
+
+function MealSheet({ before, initial, ...sheetProps }: RowSheetProps<Meal>) {
+  return (
+    <ChangeSheet
+      {...sheetProps}
+      subject="Meal"
+      schema={mealFormSchema}
+      defaultValues={initial}
+      refusalField="item"
+      buildChange={(values) => ({ field: "meals", before, after: { ...initial, ...values } })}
+      removal={before && { field: "meals", before, after: null }}
+    >
+      {(control, submitForm) => (
+        <>
+          <Row>
+            <AllergyBadge allergies={sheetProps.row.child?.allergies} />
+          </Row>
+          <FormTextField
+            control={control}
+            name="item"
+            label="What was served"
+            placeholder="Lunch, lentil stew"
+            autoFocus={!before}
+            onSubmitEditing={submitForm}
+          />
+          <Field label="Amount eaten">
+            <Controller
+              control={control}
+              name="amount"
+              render={({ field }) => (
+                <RadioGroup
+                  label="Amount eaten"
+                  options={MEAL_AMOUNT_OPTIONS}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          </Field>
+        </>
+      )}
+    </ChangeSheet>
+  );
+}
+
+export function MealsCard({ row, record, isEditable }: RecordCardProps) {
+  const { recordChange } = useEntryChanges();
+  const { createMeal } = useRowFactory();
+  const [edit, setEdit] = useState<RowEdit<Meal> | null>(null);
+  return (
+    <SectionCard
+      title="Meals"
+      icon={Utensils}
+      accessory={<AllergyBadge allergies={row.child?.allergies} />}
+      addAction={{ label: "Add meal", onPress: () => setEdit({ before: null, initial: createMeal() }) }}
+      isEditable={isEditable}
+      isEmpty={record.meals.length === 0}
+    >
+      {record.meals.map((meal) => (
+        <EntryLine
+          key={meal.id}
+          text={meal.item}
+          detail={MEAL_AMOUNT_LABELS[meal.amount]}
+          isEditable={isEditable}
+          onEdit={() => setEdit({ before: meal, initial: meal })}
+          control={
+            <Select
+              label={`Amount eaten of ${meal.item}`}
+              options={MEAL_AMOUNT_OPTIONS}
+              value={meal.amount}
+              onChange={(amount) =>
+                recordChange(row, { field: "meals", before: meal, after: { ...meal, amount } })
+              }
+            />
+          }
+        />
+      ))}
+      {edit && <MealSheet {...edit} row={row} onClose={() => setEdit(null)} />}
+    </SectionCard>
+  );
+}

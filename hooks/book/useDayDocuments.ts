@@ -1,0 +1,32 @@
+import type { LocalDate } from "../../domain/schemas";
+import type { DataSource, StoredDocument } from "../../lib/firebase/dataSource";
+import type { LoadState } from "../../stores/loadState";
+import { useHasElapsed } from "../useHasElapsed";
+import { useLiveDocuments } from "../useLiveDocuments";
+import { useToday } from "../useNow";
+
+const LOAD_TIMEOUT_MS = 1_500;
+
+const NO_DOCUMENTS: LoadState<never[]> = {
+  status: "ready",
+  data: [],
+  isLive: false,
+  syncedAt: new Date(0),
+  malformedIds: [],
+};
+
+/**
+ * Listens to one day's documents. For today, a source that is neither cached nor reachable reads as empty, so that
+ * staff can log a morning that starts offline. Their changes merge with whatever the server turns out to hold.
+ */
+export function useDayDocuments<TDocument extends StoredDocument>(
+  source: DataSource<TDocument>,
+  date: LocalDate,
+): LoadState<TDocument[]> {
+  const state = useLiveDocuments(source);
+  const isToday = useToday() === date;
+  const hasTimedOut = useHasElapsed(LOAD_TIMEOUT_MS);
+  const isUnreachable =
+    state.status === "failed" ? state.reason === "offline" : state.status === "loading" && hasTimedOut;
+  return isToday && isUnreachable ? NO_DOCUMENTS : state;
+}
