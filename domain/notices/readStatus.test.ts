@@ -1,0 +1,55 @@
+import { buildChild, buildClassRoom, buildGuardian } from "../../test/builders/office";
+import { deriveGuardianLinks } from "../office/guardian";
+import { buildReadStatus } from "./readStatus";
+
+const activeChildren = [
+  buildChild({ id: "amara", name: "Amara", guardianIds: ["ada", "abe"] }),
+  buildChild({ id: "ben", name: "Ben", guardianIds: ["bo"] }),
+  buildChild({ id: "yuki", name: "Yuki", classId: "wrens", guardianIds: [] }),
+  buildChild({ id: "zuri", name: "Zuri", classId: "wrens", guardianIds: ["ada"] }),
+];
+const roster = {
+  classes: ["robins", "wrens"].map((id) => buildClassRoom({ id })),
+  activeChildren,
+  guardians: ["abe", "ada", "bo", "former"].map((id) =>
+    buildGuardian({ id, name: id, ...deriveGuardianLinks(id, activeChildren) }),
+  ),
+};
+
+const getIds = (documents) => documents.map(({ id }) => id);
+
+function buildStatus(audienceClassIds, ...readerIds) {
+  const reads = readerIds.map((guardianId) => ({
+    id: guardianId,
+    noticeId: "farm",
+    guardianId,
+    readAt: new Date(1),
+  }));
+  return buildReadStatus(audienceClassIds, reads, roster);
+}
+
+test("one guardian's read takes their child off the list to call", () => {
+  expect(buildStatus(["robins"], "abe").unreachedChildren.map(({ child }) => child.id)).toEqual(["ben"]);
+});
+
+test("a child with no guardian stays on the list to call", () => {
+  expect(buildStatus(["wrens"], "ada").unreachedChildren).toMatchObject([
+    { child: { id: "yuki" }, guardians: [] },
+  ]);
+});
+
+test("the unread are the guardians of active children, each once", () => {
+  expect(getIds(buildStatus([]).unreadRecipients)).toEqual(["abe", "ada", "bo"]);
+});
+
+test("parents are grouped by class into read and unread", () => {
+  const groups = buildStatus([], "ada").classes.map(({ classRoom, read, unread }) => [
+    classRoom.id,
+    getIds(read),
+    getIds(unread),
+  ]);
+  expect(groups).toEqual([
+    ["robins", ["ada"], ["abe", "bo"]],
+    ["wrens", ["ada"], []],
+  ]);
+});
