@@ -3,6 +3,8 @@ import type { Child } from "./child";
 import type { ChildFormValues } from "./childInput";
 import type { Guardian } from "./guardian";
 
+type GuardianDetails = Pick<Guardian, "id" | "name" | "phone">;
+
 export function buildNewChildValues(classId: string, openWeekdays: number[]): ChildFormValues {
   return {
     name: "",
@@ -20,12 +22,19 @@ export function buildNewChildValues(classId: string, openWeekdays: number[]): Ch
   };
 }
 
-export function buildGuardianValues({ id, name, phone }: Guardian): ChildFormValues["guardians"][number] {
+export function buildGuardianValues({
+  id,
+  name,
+  phone,
+}: GuardianDetails): ChildFormValues["guardians"][number] {
   return { id, isNew: false, name, phone: phone ?? "" };
 }
 
 /** Returns null while `guardians` lacks one of the child's, since saving such a form would unlink that guardian. */
-export function buildChildValues(child: Child, guardians: readonly Guardian[]): ChildFormValues | null {
+export function buildChildValues(
+  child: Child,
+  guardians: readonly GuardianDetails[],
+): ChildFormValues | null {
   const ownGuardians = child.guardianIds.flatMap((id) => guardians.filter((guardian) => guardian.id === id));
   if (ownGuardians.length < child.guardianIds.length) return null;
   return {

@@ -10,6 +10,8 @@ export const guardianSchema = v.object({
   childIds: v.array(v.string()),
   /** Child id to name. Guardians cannot read child documents, which hold staff-only notes. */
   childNames: v.record(v.string(), v.string()),
+  /** Child id to class id, which a parent entry must carry. */
+  childClassIds: v.optional(v.record(v.string(), v.string()), () => ({})),
   /** The classes of their active children. Rules match these against a notice's audience. */
   classIds: v.array(v.string()),
   pushToken: allowMissing(v.string()),
@@ -20,11 +22,12 @@ export type Guardian = v.InferOutput<typeof guardianSchema>;
 export function deriveGuardianLinks(
   guardianId: string,
   children: readonly Child[],
-): Pick<Guardian, "childIds" | "childNames" | "classIds"> {
+): Pick<Guardian, "childIds" | "childNames" | "childClassIds" | "classIds"> {
   const ownChildren = children.filter((child) => child.guardianIds.includes(guardianId));
   return {
     childIds: ownChildren.map((child) => child.id).sort(),
     childNames: Object.fromEntries(ownChildren.map((child) => [child.id, child.name])),
+    childClassIds: Object.fromEntries(ownChildren.map((child) => [child.id, child.classId])),
     classIds: [...new Set(ownChildren.filter((child) => child.active).map((child) => child.classId))].sort(),
   };
 }

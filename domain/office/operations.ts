@@ -50,10 +50,7 @@ export const updateChildOperation = defineOfficeOperation("updateChild", {
 
 export const withdrawChildOperation = defineOfficeOperation("withdrawChild", { childId: idSchema });
 
-export const reenrolChildOperation = defineOfficeOperation("reenrolChild", {
-  childId: idSchema,
-  classId: idSchema,
-});
+export const reenrolChildOperation = defineOfficeOperation("reenrolChild", { childId: idSchema });
 
 export const moveChildrenOperation = defineOfficeOperation("moveChildren", {
   childIds: childIdsSchema,

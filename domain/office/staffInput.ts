@@ -21,4 +21,3 @@ export const newStaffSchema = v.object({
     ),
   ),
 });
-export type NewStaff = v.InferOutput<typeof newStaffSchema>;

@@ -29,6 +29,19 @@ export function getActiveChildrenSource() {
   return defineSource(childSchema, { collection: "children", filters: [["active", "==", true]] });
 }
 
+export function getWithdrawnChildrenSource() {
+  return defineSource(
+    childSchema,
+    { collection: "children", filters: [["active", "==", false]] },
+    { retention: "memory" },
+  );
+}
+
+/** Empty only when the facility has never registered a child. */
+export function getAnyChildSource() {
+  return defineSource(childSchema, { collection: "children", limit: 1 }, { retention: "memory" });
+}
+
 export function getClassChildrenSource(classId: string) {
   return defineSource(
     childSchema,

@@ -59,6 +59,7 @@ export function buildGuardian(overrides: Partial<Guardian> = {}): Guardian {
     phone: "+1 202 555 0101",
     childIds: [],
     childNames: {},
+    childClassIds: {},
     classIds: [],
     pushToken: null,
     ...overrides,

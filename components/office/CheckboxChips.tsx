@@ -1,0 +1,40 @@
+import { StyleSheet } from "react-native";
+import { formatWeekday, WEEKDAYS } from "../../domain/office/calendar";
+import { Chip } from "../ui/Chip";
+import type { Option } from "../ui/RadioGroup";
+import { Row } from "../ui/Stack";
+
+export const WEEKDAY_OPTIONS = WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, "short") }));
+
+interface CheckboxChipsProps<TValue> {
+  /** The group's accessible name. It is not drawn. */
+  label: string;
+  options: readonly Option<TValue>[];
+  values: readonly TValue[];
+  /** Receives the checked values in the order of `options`. */
+  onChange(values: TValue[]): void;
+}
+
+export function CheckboxChips<TValue>({ label, options, values, onChange }: CheckboxChipsProps<TValue>) {
+  function toggleValue(toggledValue: TValue) {
+    const isChecked = (value: TValue) =>
+      value === toggledValue ? !values.includes(value) : values.includes(value);
+    onChange(options.map(({ value }) => value).filter(isChecked));
+  }
+
+  return (
+    <Row role="group" aria-label={label} wraps style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="checkbox"
+          label={option.label}
+          isSelected={values.includes(option.value)}
+          onPress={() => toggleValue(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: 6 } });

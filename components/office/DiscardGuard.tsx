@@ -1,0 +1,22 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { useState } from "react";
+import { ConfirmSheet } from "../ui/ConfirmSheet";
+
+/** While `isActive`, asks before the screen closes by its Back button, a swipe or Android's back key. */
+export function DiscardGuard({ isActive }: { isActive: boolean }) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  if (!blockedAction) return null;
+  return (
+    <ConfirmSheet
+      isDestructive
+      title="Discard your changes?"
+      message="They have not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}
