@@ -3,6 +3,22 @@ const nodeProject = {
   modulePathIgnorePatterns: ["<rootDir>/backend/lib", "<rootDir>/dev/functions/lib"],
 };
 
+/** Packages that ship untranspiled source or ES modules under the `react-native` export condition. */
+const TRANSPILED_PACKAGES =
+  "@?react-native|@?expo|@react-navigation|@shopify|@?firebase|lucide-react-native|standard-navigation";
+
+function createNativeProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["**/*.test.tsx"],
+    setupFiles: ["<rootDir>/test/native/setUpNativeModules.ts"],
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES})`],
+  };
+}
+
 module.exports = {
   // The first call to an emulated function starts a Node process.
   testTimeout: 60_000,
@@ -14,5 +30,6 @@ module.exports = {
       testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/"],
     },
     { ...nodeProject, displayName: "emulator", testMatch: ["<rootDir>/test/**/*.test.ts"] },
+    ...["ios", "android"].map(createNativeProject),
   ],
 };

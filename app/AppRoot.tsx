@@ -7,6 +7,8 @@ import { ActiveThemeContext, useSystemTheme } from "../hooks/useActiveTheme";
 import type { SignInStore } from "../stores/signInStore";
 import { GestureRoot } from "./GestureRoot";
 import { createLazyScreen } from "./navigation/lazyScreen";
+import { PushRegistrarProvider } from "./push/PushRegistrarProvider";
+import { RecoveryBoundary } from "./RecoveryBoundary";
 import { WorkspaceGate } from "./WorkspaceGate";
 
 const SignInScreen = createLazyScreen(async () => (await import("./account/SignInScreen")).SignInScreen);
@@ -17,19 +19,23 @@ export function AppRoot({ services, signInStore }: { services: AppServices; sign
   return (
     <ServicesContext value={services}>
       <SignInContext value={signInStore}>
-        <ActiveThemeContext value={theme}>
-          <GestureRoot style={{ flex: 1, backgroundColor: theme.colors.page }}>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <StatusBar style="light" />
-              {state.status === "signedOut" && <SignInScreen {...state} />}
-              {state.status === "signedIn" && (
-                <SessionContext value={state.session}>
-                  <WorkspaceGate />
-                </SessionContext>
-              )}
-            </SafeAreaProvider>
-          </GestureRoot>
-        </ActiveThemeContext>
+        <PushRegistrarProvider>
+          <ActiveThemeContext value={theme}>
+            <GestureRoot style={{ flex: 1, backgroundColor: theme.colors.page }}>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <StatusBar style="light" />
+                <RecoveryBoundary>
+                  {state.status === "signedOut" && <SignInScreen {...state} />}
+                  {state.status === "signedIn" && (
+                    <SessionContext value={state.session}>
+                      <WorkspaceGate />
+                    </SessionContext>
+                  )}
+                </RecoveryBoundary>
+              </SafeAreaProvider>
+            </GestureRoot>
+          </ActiveThemeContext>
+        </PushRegistrarProvider>
       </SignInContext>
     </ServicesContext>
   );

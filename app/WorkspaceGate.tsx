@@ -1,15 +1,22 @@
 import { useEffect, useMemo } from "react";
 import { WelcomeLayout } from "../components/account/WelcomeLayout";
+import { UploadQueueProvider } from "../components/media/UploadQueueProvider";
 import { Button } from "../components/ui/Button";
 import { Card } from "../components/ui/Card";
 import { Loaded } from "../components/ui/Loaded";
 import { Spinner } from "../components/ui/Spinner";
 import { useSession, useSignInStore } from "../contexts/SessionContext";
 import { WorkspaceContext } from "../contexts/WorkspaceContext";
+import { useSignInRevocation } from "../hooks/account/useSignInRevocation";
 import { useLiveDocument, useLiveDocuments } from "../hooks/useLiveDocuments";
 import { getClassesSource, getFacilitySource, getStaffUserSource } from "../lib/office/sources";
 import { combineLoadStates, getLoadedData } from "../stores/loadState";
+import { createLazyScreen } from "./navigation/lazyScreen";
 import { RootNavigator } from "./navigation/RootNavigator";
+
+const FirstPasswordScreen = createLazyScreen(
+  async () => (await import("./account/FirstPasswordScreen")).FirstPasswordScreen,
+);
 
 /** Loads the user, the facility and its classes, and mounts the navigator once it has all three. */
 export function WorkspaceGate() {
@@ -31,10 +38,16 @@ export function WorkspaceGate() {
     if (isDisabled) void signOut("disabled");
   }, [isDisabled, signOut]);
 
+  useSignInRevocation(user);
+
+  if (user?.active && user.mustChangePassword) return <FirstPasswordScreen user={user} />;
+
   if (workspace) {
     return (
       <WorkspaceContext value={workspace}>
-        <RootNavigator />
+        <UploadQueueProvider>
+          <RootNavigator />
+        </UploadQueueProvider>
       </WorkspaceContext>
     );
   }

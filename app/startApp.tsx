@@ -4,6 +4,7 @@ import type { AppServices } from "../contexts/ServicesContext";
 import { restorePreferences } from "../stores/preferencesStore";
 import { createSignInStore } from "../stores/signInStore";
 import { dismissToast } from "../stores/toastStore";
+import { clearCachedFaces } from "../utils/faceCache";
 import { watchNetwork } from "../utils/network";
 import { AppRoot } from "./AppRoot";
 
@@ -15,8 +16,12 @@ export function startApp(services: AppServices): void {
     storage: AsyncStorage,
     watchNetwork,
   });
-  // A toast names a child and can undo an action, so it must not outlive its session.
-  signInStore.store.subscribe(dismissToast);
+  // Toasts and cached photos are children's data, which must not outlive the session.
+  signInStore.store.subscribe((state) => {
+    if (state.status !== "signedOut") return;
+    dismissToast();
+    clearCachedFaces().catch(() => undefined);
+  });
   void restorePreferences().then(signInStore.restoreSession);
   registerRootComponent(() => <AppRoot services={services} signInStore={signInStore} />);
 }

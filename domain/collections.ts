@@ -14,7 +14,11 @@ export type CollectionName =
   | "rollCalls"
   | "notices"
   | "noticeReads"
+  | "noticePushes"
+  | "noticeViews"
+  | "markers"
   | "staffPosts"
+  | "pushRegistrations"
   | "pushDeliveries";
 
 /** The document id of a child's attendance day, parent entry and daily entry. */

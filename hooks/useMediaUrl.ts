@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { useServices } from "../contexts/ServicesContext";
+import { findCachedFace } from "../utils/faceCache";
 
 /** The URL of a stored file. Null while it resolves, when it cannot be resolved, and when `path` is null. */
 export function useMediaUrl(path: string | null): string | null {
@@ -9,8 +10,9 @@ export function useMediaUrl(path: string | null): string | null {
   useEffect(() => {
     if (!path || !mediaStore) return;
     let isCurrent = true;
-    void mediaStore
-      .getUrl(path)
+    void findCachedFace(path)
+      .catch(() => null)
+      .then((cachedUri) => cachedUri ?? mediaStore.getUrl(path))
       .catch(() => null)
       .then((url) => isCurrent && setResolved({ path, url }));
     return () => {

@@ -7,7 +7,7 @@ import { getDateInZone, MINUTE_MS } from "../domain/time/zonedTime";
 // Polling, unlike a timer set for the next minute, survives suspension in the background and clock corrections.
 const POLL_INTERVAL_MS = 1_000;
 
-function subscribeToTicks(onTick: () => void): () => void {
+export function subscribeToTicks(onTick: () => void): () => void {
   const timer = setInterval(onTick, POLL_INTERVAL_MS);
   return () => clearInterval(timer);
 }

@@ -8,7 +8,8 @@ import { useActiveTheme } from "../../hooks/useActiveTheme";
 import { useToday } from "../../hooks/useNow";
 import { useSelectedClass } from "../../hooks/useSelectedClass";
 import { ClassPickerScreen } from "../account/ClassPickerScreen";
-import { preloadScreens } from "./lazyScreen";
+import { RecoveryBoundary } from "../RecoveryBoundary";
+import { createLazyScreen, preloadScreens } from "./lazyScreen";
 import type { StackParamList } from "./routeTypes";
 import { STACK_ROUTES } from "./stackRoutes";
 import { TabNavigator } from "./TabNavigator";
@@ -18,6 +19,10 @@ import { TAB_ROUTES } from "./tabRoutes";
 const PRELOAD_DELAY_MS = 500;
 
 const Stack = createNativeStackNavigator<StackParamList>();
+
+const BackgroundTasks = createLazyScreen(async () => (await import("../BackgroundTasks")).BackgroundTasks, {
+  drawsPlaceholder: false,
+});
 
 function getPathsByName(routes: { name: string; path: string }[]): Record<string, string> {
   return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
@@ -59,7 +64,14 @@ export function RootNavigator() {
       theme={isDark ? DarkTheme : DefaultTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={({ children, navigation, route }) => (
+          <RecoveryBoundary onLeave={route.name === "Tabs" ? undefined : navigation.goBack}>
+            {children}
+          </RecoveryBoundary>
+        )}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Tabs" component={TabsScreen} />
         {STACK_ROUTES.filter(({ path }) => isAdmin || !path.startsWith("office/")).map(
           ({ name, component }) => (
@@ -67,6 +79,7 @@ export function RootNavigator() {
           ),
         )}
       </Stack.Navigator>
+      <BackgroundTasks />
     </NavigationContainer>
   );
 }

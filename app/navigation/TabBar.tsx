@@ -2,18 +2,28 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { ScrollView, View } from "react-native";
 import { TabButton } from "../../components/ui/TabButton";
 import { SPACING } from "../../constants/theme";
+import { useUnseenPostCount } from "../../hooks/board/useUnseenPostCount";
+import { useUnreadParentEntryCount } from "../../hooks/book/useUnreadParentEntryCount";
+import { useUnreadNoticeCount } from "../../hooks/notices/useUnreadNoticeCount";
 import { createThemedStyles } from "../../hooks/useActiveTheme";
+import type { TabParamList } from "./routeTypes";
 import { TAB_ROUTES } from "./tabRoutes";
 
 const RAIL_WIDTH = 92;
 
 export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps & { isRail: boolean }) {
   const styles = useStyles();
+  const unreadCounts: Partial<Record<keyof TabParamList, number>> = {
+    Book: useUnreadParentEntryCount(),
+    Notices: useUnreadNoticeCount(),
+    Board: useUnseenPostCount(),
+  };
   const buttons = TAB_ROUTES.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => (
     <TabButton
       key={name}
       label={name}
       icon={icon}
+      unreadCount={unreadCounts[name]}
       isSelected={state.routes[state.index]?.name === name}
       onPress={() => navigation.navigate(name)}
       style={!isRail && styles.barButton}

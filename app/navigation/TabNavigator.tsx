@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { useIsTablet } from "../../hooks/useIsTablet";
+import { RecoveryBoundary } from "../RecoveryBoundary";
 import type { TabParamList } from "./routeTypes";
 import { TabBar } from "./TabBar";
 import { TAB_ROUTES } from "./tabRoutes";
@@ -13,6 +14,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       backBehavior="history"
+      screenLayout={({ children }) => <RecoveryBoundary>{children}</RecoveryBoundary>}
       tabBar={(props) => <TabBar {...props} isRail={isTablet} />}
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? "left" : "bottom" }}
     >

@@ -16,6 +16,7 @@ export function preloadScreens(): void {
 /** Keeps a screen's code out of start-up. Unlike `React.lazy`, a preloaded screen never suspends and a failed load can retry. */
 export function createLazyScreen<TProps extends object>(
   importScreen: () => Promise<ComponentType<TProps>>,
+  { drawsPlaceholder = true } = {},
 ): ComponentType<TProps> {
   const store = createStore<{ Component: ComponentType<TProps> | null; hasFailed: boolean }>(() => ({
     Component: null,
@@ -35,6 +36,7 @@ export function createLazyScreen<TProps extends object>(
     const { Component, hasFailed } = useStore(store);
     useEffect(() => loadScreen(), []);
     if (Component) return <Component {...props} />;
+    if (!drawsPlaceholder) return null;
     if (!hasFailed) return <Spinner />;
     return (
       <EmptyState icon={WifiOff} title="This screen could not be loaded" message={MESSAGES.noConnection}>

@@ -2,7 +2,7 @@ import { GrpcStatus } from "firebase-admin/firestore";
 import { HttpsError, onCall, type CallableOptions, type CallableRequest } from "firebase-functions/https";
 import { error as logError } from "firebase-functions/logger";
 import * as v from "valibot";
-import { staffUserSchema, type StaffUser } from "../../domain/office/staff";
+import { isSignInRevoked, staffUserSchema, type StaffUser } from "../../domain/office/staff";
 import type { Operation } from "../../domain/operation";
 import { idSchema } from "../../domain/schemas";
 import { getCollection, hasErrorCode, parseDocument } from "./firestore";
@@ -25,11 +25,11 @@ interface OperationHandler {
   run(input: unknown, context: OperationContext): Promise<unknown>;
 }
 
-const requestSchema = v.object({ facilityId: idSchema, operation: v.string(), input: v.unknown() });
+export const requestSchema = v.object({ facilityId: idSchema, operation: v.string(), input: v.unknown() });
 
 const TRANSIENT_STATUSES = [GrpcStatus.ABORTED, GrpcStatus.UNAVAILABLE, GrpcStatus.DEADLINE_EXCEEDED];
 
-function parseInput<TSchema extends v.GenericSchema>(
+export function parseInput<TSchema extends v.GenericSchema>(
   schema: TSchema,
   input: unknown,
 ): v.InferOutput<TSchema> {
@@ -60,7 +60,7 @@ async function runOperation(
 
   // A disabled user's token stays valid for up to an hour, so access comes from the staff document.
   const caller = parseDocument(staffUserSchema, await getCollection(facilityId, "staff").doc(auth.uid).get());
-  if (!caller || !hasAccess(caller, handler.accessLevel)) {
+  if (!caller || isSignInRevoked(caller, auth.token.auth_time) || !hasAccess(caller, handler.accessLevel)) {
     throw createAccessError(
       `uid=${auth.uid} lacks accessLevel=${handler.accessLevel} at facilityId=${facilityId}.`,
     );

@@ -1,6 +1,8 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useStore } from "zustand";
 import { useSession } from "../../contexts/SessionContext";
+import { useUploadQueue } from "../../contexts/UploadQueueContext";
+import { UnfinishedUploads } from "../media/UnfinishedUploads";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -12,6 +14,7 @@ import { Row } from "../ui/Stack";
 export function UnsyncedChangesSheet({ onClose }: { onClose(): void }) {
   const { queue } = useSession();
   const items = useStore(queue.store, (state) => state.items);
+  const uploads = useStore(useUploadQueue().store, (state) => state.uploads);
   const pendingItems = items.filter(({ sync }) => sync.status === "pending");
   const refusedItems = items.flatMap(({ action, label, sync }) =>
     sync.status === "refused" ? [{ id: action.id, label, ...sync.refusal }] : [],
@@ -30,7 +33,8 @@ export function UnsyncedChangesSheet({ onClose }: { onClose(): void }) {
       {pendingItems.map(({ action, label }) => (
         <ListRow key={action.id} title={label} subtitle="Waiting to sync" />
       ))}
-      {refusedItems.length + pendingItems.length === 0 && (
+      <UnfinishedUploads uploads={uploads} />
+      {refusedItems.length + pendingItems.length + uploads.length === 0 && (
         <EmptyState
           icon={CircleCheck}
           title="Everything is saved"

@@ -1,7 +1,22 @@
 import * as v from "valibot";
 import { attendanceActionSchema } from "../attendance/attendanceAction";
+import { postReceiptActionSchema, staffPostActionSchema } from "../board/postActions";
+import { entryActionSchema } from "../book/entryAction";
+import { parentEntryReadActionSchema } from "../book/parentEntry";
+import { noticeDraftActionSchema } from "../notices/noticeDraftAction";
+import { rollCallActionSchema } from "../safety/rollCallAction";
+import { sleepCheckActionSchema } from "../sleep/sleepCheck";
 
-export const actionSchema = v.variant("kind", [attendanceActionSchema]);
+export const actionSchema = v.variant("kind", [
+  attendanceActionSchema,
+  entryActionSchema,
+  parentEntryReadActionSchema,
+  sleepCheckActionSchema,
+  noticeDraftActionSchema,
+  rollCallActionSchema,
+  staffPostActionSchema,
+  postReceiptActionSchema,
+]);
 export type Action = v.InferOutput<typeof actionSchema>;
 export type ActionKind = Action["kind"];
 export type ActionOfKind<TKind extends ActionKind> = Extract<Action, { kind: TKind }>;

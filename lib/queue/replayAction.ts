@@ -2,8 +2,14 @@ import { refuseChange } from "../../domain/outcome";
 import type { Action } from "../../domain/queue/action";
 import type { ReplayResult } from "../../domain/queue/queueItem";
 import { replayAttendanceAction } from "../attendance/replayAttendanceAction";
+import { replayPostReceiptAction, replayStaffPostAction } from "../board/replayPostActions";
+import { replayEntryAction } from "../book/replayEntryAction";
+import { replayParentEntryRead } from "../book/replayParentEntryRead";
 import type { FacilityClient } from "../firebase/client";
 import { describeError, isNetworkError, isPermissionError, isTransientError } from "../firebase/errors";
+import { replayNoticeDraftAction } from "../notices/replayNoticeDraftAction";
+import { replayRollCallAction } from "../safety/replayRollCallAction";
+import { replaySleepCheck } from "../sleep/replaySleepCheck";
 
 /** `retry` means that the outcome is unknown or temporary, so the same action must be replayed. */
 export type ReplayAttempt = ReplayResult | { status: "retry"; isNetworkFailure: boolean };
@@ -15,6 +21,20 @@ function dispatchAction(client: FacilityClient, action: Action): Promise<ReplayR
   switch (action.kind) {
     case "attendance":
       return replayAttendanceAction(client, action);
+    case "dailyEntry":
+      return replayEntryAction(client, action);
+    case "parentEntryRead":
+      return replayParentEntryRead(client, action);
+    case "sleepCheck":
+      return replaySleepCheck(client, action);
+    case "noticeDraft":
+      return replayNoticeDraftAction(client, action);
+    case "rollCall":
+      return replayRollCallAction(client, action);
+    case "staffPost":
+      return replayStaffPostAction(client, action);
+    case "postReceipt":
+      return replayPostReceiptAction(client, action);
   }
 }
 

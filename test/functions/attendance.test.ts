@@ -2,6 +2,7 @@ import { createMissingDaysOperation } from "../../domain/attendance/operations";
 import { callOperation } from "../../lib/firebase/callOperation";
 import { replayAction } from "../../lib/queue/replayAction";
 import { buildAttendanceAction } from "../builders/attendance";
+import { replayUntilSettled } from "../support/replayUntilSettled";
 import {
   buildAccessTable,
   closeClients,
@@ -10,7 +11,6 @@ import {
   getAccess,
 } from "../support/testClient";
 import { createTestFacility } from "../support/testFacility";
-import { waitUntil } from "../support/waitUntil";
 
 let facility;
 let dayPath;
@@ -28,14 +28,6 @@ function buildArrival(client) {
     at: new Date(),
     date: facility.today,
     timezone: facility.timezone,
-  });
-}
-
-/** Replays as the queue does: again after an unknown outcome. */
-function replayUntilSettled(client, action) {
-  return waitUntil(async () => {
-    const attempt = await replayAction(client, action);
-    return attempt.status !== "retry" && attempt;
   });
 }
 
