@@ -1,0 +1,1 @@
+export { OfficeImportScreen } from "./OfficeImportScreen";
