@@ -11,9 +11,9 @@ import { AppText } from "../ui/AppText";
 import { AudienceChips } from "../ui/AudienceChips";
 import { Banner } from "../ui/Banner";
 import { Card } from "../ui/Card";
+import { CardColumns } from "../ui/CardColumns";
 import { Field } from "../ui/Field";
 import { RadioGroup } from "../ui/RadioGroup";
-import { ScrollContent } from "../ui/ScrollContent";
 import { CATEGORY_STYLES } from "./categoryStyles";
 import { DraftTextField } from "./DraftTextField";
 
@@ -35,46 +35,50 @@ export function NoticeForm({ editor, errors }: { editor: DraftEditor; errors: Te
     hasFocusedError.current = hasError;
   }, [errors.title, errors.body]);
 
-  return (
-    <ScrollContent>
+  const messageCard = (
+    <Card>
+      <Field label="Category">
+        <RadioGroup
+          label="Category"
+          options={CATEGORY_OPTIONS}
+          value={content.category}
+          onChange={(category) => editDraft({ category })}
+        />
+      </Field>
+      {content.category === "emergency" && (
+        <Banner {...CATEGORY_STYLES.emergency} message="An emergency notice is pushed at high priority." />
+      )}
+      <DraftTextField
+        ref={titleInput}
+        label="Title"
+        savedText={content.title}
+        maxLength={NOTICE_LIMITS.titleLength}
+        error={errors.title}
+        returnKeyType="next"
+        onSubmitEditing={() => bodyInput.current?.focus()}
+        onSave={(title) => editDraft({ title })}
+      />
+      <DraftTextField
+        ref={bodyInput}
+        multiline
+        label="Body"
+        savedText={content.body}
+        maxLength={NOTICE_LIMITS.bodyLength}
+        error={errors.body}
+        onSave={(body) => editDraft({ body })}
+      />
+    </Card>
+  );
+
+  const optionCards = (
+    <>
       <Card>
-        <Field label="Category">
-          <RadioGroup
-            label="Category"
-            options={CATEGORY_OPTIONS}
-            value={content.category}
-            onChange={(category) => editDraft({ category })}
-          />
-        </Field>
-        {content.category === "emergency" && (
-          <Banner {...CATEGORY_STYLES.emergency} message="An emergency notice is pushed at high priority." />
-        )}
-        <DraftTextField
-          ref={titleInput}
-          label="Title"
-          savedText={content.title}
-          maxLength={NOTICE_LIMITS.titleLength}
-          error={errors.title}
-          returnKeyType="next"
-          onSubmitEditing={() => bodyInput.current?.focus()}
-          onSave={(title) => editDraft({ title })}
-        />
-        <DraftTextField
-          ref={bodyInput}
-          multiline
-          label="Body"
-          savedText={content.body}
-          maxLength={NOTICE_LIMITS.bodyLength}
-          error={errors.body}
-          onSave={(body) => editDraft({ body })}
-        />
         <AudienceChips
           everyoneLabel="All parents"
           classIds={content.audienceClassIds}
           onChange={(audienceClassIds) => editDraft({ audienceClassIds })}
         />
       </Card>
-
       <Card
         title="Attachments"
         icon={Paperclip}
@@ -95,6 +99,8 @@ export function NoticeForm({ editor, errors }: { editor: DraftEditor; errors: Te
           PDF, JPEG or PNG, up to {formatFileSize(MAX_FILE_BYTES)} each.
         </AppText>
       </Card>
-    </ScrollContent>
+    </>
   );
+
+  return <CardColumns first={messageCard} second={optionCards} />;
 }

@@ -18,7 +18,10 @@ interface RecipientRowProps {
 export function RecipientRow({ recipient, now }: RecipientRowProps) {
   const { timezone } = useWorkspace().facility;
   const { name, phone, pushToken, childNames, readAt } = recipient;
-  const details = [now && Object.values(childNames).join(", "), !readAt && (phone ?? "No phone number")];
+  const details = [
+    now && `Parent of ${Object.values(childNames).join(", ")}`,
+    !readAt && (phone ?? "No phone number"),
+  ];
   return (
     <Row>
       <Column gap="tiny" fills>

@@ -21,7 +21,7 @@ export function UnreachedChildCard({ child, className, guardians }: UnreachedChi
       ))}
       {guardians.length === 0 && (
         <AppText variant="captionStrong" tone="warning">
-          No parent is registered for this child.
+          No parent to call. Check this child’s safety card.
         </AppText>
       )}
     </Card>

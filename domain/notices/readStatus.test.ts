@@ -53,3 +53,10 @@ test("parents are grouped by class into read and unread", () => {
     ["wrens", ["ada"], []],
   ]);
 });
+
+test("a read by a guardian who must not collect the child leaves the other guardian to call", () => {
+  const child = { ...activeChildren[0], doNotRelease: [{ name: "Abe", note: "Court order" }] };
+  const reads = [{ id: "abe", noticeId: "farm", guardianId: "abe", readAt: new Date(1) }];
+  const { unreachedChildren } = buildReadStatus([], reads, { ...roster, activeChildren: [child] });
+  expect(unreachedChildren).toMatchObject([{ child, guardians: [{ id: "ada" }] }]);
+});

@@ -1,6 +1,7 @@
 import type { Child } from "../office/child";
 import type { ClassRoom } from "../office/classRoom";
 import type { Guardian } from "../office/guardian";
+import { listAllowedContacts } from "../safety/contacts";
 import { sortByName } from "../text";
 import { isClassInAudience, selectAudience } from "./audience";
 import type { NoticeRead } from "./notice";
@@ -12,6 +13,7 @@ export interface Recipient extends Guardian {
 export interface UnreachedChild {
   child: Child;
   className: string;
+  /** Leaves out anyone on the do-not-release list, who must not be asked to collect the child. */
   guardians: Recipient[];
 }
 
@@ -49,12 +51,18 @@ export function buildReadStatus(
   const recipientsById = new Map(recipients.map((recipient) => [recipient.id, recipient]));
   const classes = roster.classes.filter(({ id }) => isClassInAudience(id, audienceClassIds));
 
+  function listAllowedGuardians(child: Child): Recipient[] {
+    const guardians = child.guardianIds.flatMap((guardianId) => recipientsById.get(guardianId) ?? []);
+    const allowedKeys = listAllowedContacts(child, guardians).map(({ key }) => key);
+    return guardians.filter(({ id }) => allowedKeys.includes(id));
+  }
+
   function listUnreachedChildren(classRoom: ClassRoom): UnreachedChild[] {
     return sortByName(roster.activeChildren.filter(({ classId }) => classId === classRoom.id))
       .map((child) => ({
         child,
         className: classRoom.name,
-        guardians: child.guardianIds.flatMap((guardianId) => recipientsById.get(guardianId) ?? []),
+        guardians: listAllowedGuardians(child),
       }))
       .filter(({ guardians }) => guardians.every(({ readAt }) => !readAt));
   }

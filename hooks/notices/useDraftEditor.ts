@@ -6,7 +6,7 @@ import { getDisplayTitle } from "../../domain/notices/describeNotice";
 import type { Notice, NoticeContent } from "../../domain/notices/notice";
 import type { DraftChanges, DraftIntent } from "../../domain/notices/noticeDraftAction";
 import { BLANK_CONTENT } from "../../domain/notices/noticeTemplate";
-import { waitForLane } from "../../stores/waitForLane";
+import { waitForLane } from "../../stores/book/waitForLane";
 import { useUploadBlocker } from "../media/useUploads";
 import { flushAutosavedText } from "../useAutosavedText";
 import { useStableCallback } from "../useStableCallback";
@@ -14,7 +14,7 @@ import { useDraftQueue } from "./useDraftQueue";
 
 /** `draft` is null until the first change creates it from `template`, so opening the composer stores nothing. */
 export function useDraftEditor(noticeId: string, draft: Notice | null, template: DraftChanges) {
-  const { queue } = useSession();
+  const session = useSession();
   const uploadQueue = useUploadQueue();
   const enqueueIntent = useDraftQueue();
   const content: NoticeContent = draft ?? { ...BLANK_CONTENT, ...template };
@@ -36,8 +36,8 @@ export function useDraftEditor(noticeId: string, draft: Notice | null, template:
 
   // Files go only once the server has accepted the change: the notice may have been sent from another device.
   async function removeWithFiles(intent: DraftIntent, paths: string[]): Promise<void> {
-    enqueueIntent(noticeId, uploadOwner.label, intent);
-    if (await waitForLane(queue, "noticeDraft", noticeId)) paths.forEach(uploadQueue.deleteStoredFile);
+    const action = enqueueIntent(noticeId, uploadOwner.label, intent);
+    if ((await waitForLane(session, action)) === "drained") paths.forEach(uploadQueue.deleteStoredFile);
   }
 
   function deleteDraft(): void {

@@ -4,7 +4,7 @@ import type { DraftIntent, NoticeDraftAction } from "../../domain/notices/notice
 import { useActionStamp } from "../useQueue";
 
 /** Returns a function that queues a change to a draft. `title` names it in the list of unsynced changes. */
-export function useDraftQueue(): (noticeId: string, title: string, intent: DraftIntent) => void {
+export function useDraftQueue(): (noticeId: string, title: string, intent: DraftIntent) => NoticeDraftAction {
   const { client, queue } = useSession();
   const createStamp = useActionStamp();
 
@@ -22,5 +22,6 @@ export function useDraftQueue(): (noticeId: string, title: string, intent: Draft
       ({ action: earlier, sync }) =>
         sync.status === "pending" && earlier.kind === "noticeDraft" && isSupersededBy(earlier, action),
     );
+    return action;
   };
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { NOTICE_PAGE_SIZE, type Notice } from "../../domain/notices/notice";
 import { buildNoticeList } from "../../domain/notices/noticeList";
@@ -6,39 +6,22 @@ import { getDraftNoticesSource, getNoticeSource, getSentNoticesSource } from "..
 import { getStaffSource } from "../../lib/office/sources";
 import { getLoadedData, mapLoadState, type LoadState } from "../../stores/loadState";
 import { useLiveDocument, useLiveDocuments } from "../useLiveDocuments";
+import { usePagedDocuments } from "../usePagedDocuments";
 import { useQueueItems } from "../useQueue";
 import { useNoticeRecount } from "./useNoticeRecount";
-
-function useSentNotices() {
-  const [limit, setLimit] = useState(NOTICE_PAGE_SIZE);
-  const requested = useLiveDocuments(getSentNoticesSource(limit));
-  const isExtending = limit > NOTICE_PAGE_SIZE && requested.status !== "ready";
-  const previous = useLiveDocuments(isExtending ? getSentNoticesSource(limit - NOTICE_PAGE_SIZE) : null);
-
-  const loadedNotices = getLoadedData(requested) ?? [];
-  const lastPageStart = Math.max(NOTICE_PAGE_SIZE, limit - NOTICE_PAGE_SIZE);
-  useNoticeRecount(loadedNotices.slice(lastPageStart).map(({ id }) => id));
-
-  function loadMore(): void {
-    const isFull =
-      requested.status === "ready" && requested.data.length + requested.malformedIds.length === limit;
-    if (isFull) setLimit(limit + NOTICE_PAGE_SIZE);
-  }
-
-  return {
-    sentState: isExtending ? previous : requested,
-    nextPageState: isExtending ? requested : null,
-    loadMore,
-  };
-}
 
 /** Drafts, for an admin, and then the sent notices a page at a time. */
 export function useNotices() {
   const isAdmin = useWorkspace().user.role === "admin";
-  const { sentState, nextPageState, loadMore } = useSentNotices();
+  const {
+    state: sentState,
+    nextPageState,
+    loadMore,
+  } = usePagedDocuments(NOTICE_PAGE_SIZE, getSentNoticesSource);
   const draftsState = useLiveDocuments(isAdmin ? getDraftNoticesSource() : null);
   const staff = getLoadedData(useLiveDocuments(getLoadedData(draftsState)?.length ? getStaffSource() : null));
   const items = useQueueItems("noticeDraft");
+  useNoticeRecount((getLoadedData(sentState) ?? []).slice(NOTICE_PAGE_SIZE).map(({ id }) => id));
 
   const state = useMemo((): LoadState<Notice[]> => {
     if (!isAdmin) return sentState;

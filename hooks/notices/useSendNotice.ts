@@ -4,15 +4,16 @@ import { selectAudience } from "../../domain/notices/audience";
 import type { Notice } from "../../domain/notices/notice";
 import { sendNoticeOperation } from "../../domain/notices/operations";
 import { callOperation } from "../../lib/firebase/callOperation";
-import { applyTimeout } from "../../lib/firebase/timeout";
 import { getGuardiansSource } from "../../lib/office/sources";
+import { waitForLane } from "../../stores/book/waitForLane";
 import { mapLoadState } from "../../stores/loadState";
 import { presentToast } from "../../stores/toastStore";
-import { waitForLane } from "../../stores/waitForLane";
 import { useLiveDocuments } from "../useLiveDocuments";
+import { useQueueItems } from "../useQueue";
 
 export function useSendNotice({ id: noticeId, revision, audienceClassIds }: Notice) {
-  const { client, queue } = useSession();
+  const session = useSession();
+  const queuedItem = useQueueItems("noticeDraft").find(({ action }) => action.documentId === noticeId);
   const guardiansState = useLiveDocuments(getGuardiansSource());
   const isMounted = useRef(false);
 
@@ -24,10 +25,11 @@ export function useSendNotice({ id: noticeId, revision, audienceClassIds }: Noti
   }, []);
 
   async function sendNotice(): Promise<void> {
-    await applyTimeout(waitForLane(queue, "noticeDraft", noticeId));
+    // If the lane fails to drain, the stored draft is not at `revision` and the server refuses to send it.
+    if (queuedItem) await waitForLane(session, queuedItem.action);
     // The user cancelled while the draft was still saving.
     if (!isMounted.current) return;
-    await callOperation(client, sendNoticeOperation, { noticeId, revision });
+    await callOperation(session.client, sendNoticeOperation, { noticeId, revision });
     presentToast({ tone: "success", message: "Notice sent" });
   }
 
