@@ -55,9 +55,10 @@ function OwnerMediaField({ owner, files, maxCount, acceptsPdf, onRemove }: Media
           sources.map((source) => <AddFileTile key={source} source={source} onPress={pickFiles} />)}
       </MediaGallery>
       {deniedSource !== null && (
-        <Banner tone="warning" icon={CameraOff} message={DENIED_MESSAGES[deniedSource]}>
+        <>
+          <Banner tone="warning" icon={CameraOff} message={DENIED_MESSAGES[deniedSource]} />
           <OpenSettingsButton />
-        </Banner>
+        </>
       )}
       <ErrorBanner message={refusals.length > 0 ? refusals.join("\n") : null} />
       {removal && (

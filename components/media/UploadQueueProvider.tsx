@@ -23,7 +23,7 @@ export function UploadQueueProvider({ children }: { children: ReactNode }) {
   }, [queue]);
 
   useEffect(() => {
-    if (isOnline) queue.retryFailedUploads();
+    if (isOnline) queue.retryFailures();
   }, [queue, isOnline]);
 
   return <UploadQueueContext value={queue}>{children}</UploadQueueContext>;

@@ -4,5 +4,5 @@ import { Button } from "./Button";
 /** Opens the app's page in the system settings. A web page cannot open the browser's, so there it draws nothing. */
 export function OpenSettingsButton() {
   if (Platform.OS === "web") return null;
-  return <Button variant="text" label="Open settings" onPress={() => Linking.openSettings()} />;
+  return <Button variant="secondary" label="Open settings" onPress={() => Linking.openSettings()} />;
 }

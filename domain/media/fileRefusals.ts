@@ -12,8 +12,8 @@ export function getSizeRefusal(name: string, byteCount: number): string | null {
   return `${name} was not added: it is ${formatFileSize(byteCount)}, and the limit is ${formatFileSize(MAX_FILE_BYTES)}.`;
 }
 
-export function getCountRefusal(name: string, usedCount: number, maxCount: number): string | null {
-  return usedCount < maxCount ? null : `${name} was not added: there is room for only ${maxCount}.`;
+export function getCountRefusal(name: string, maxCount: number): string {
+  return `${name} was not added: there is room for only ${maxCount}.`;
 }
 
 export function getUnreadableRefusal(name: string): string {

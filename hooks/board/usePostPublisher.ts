@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { useSession } from "../../contexts/SessionContext";
+import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { postContentSchema } from "../../domain/board/staffPost";
 import {
   EMPTY_DRAFT,
@@ -9,12 +10,21 @@ import {
 } from "../../stores/board/postDraftStore";
 import { useUploadBlocker } from "../media/useUploads";
 import { usePostActions } from "./usePostActions";
-import { useDraftUploadOwner } from "./usePostDraft";
+import { useDraftUploadOwner, usePostDraftField } from "./usePostDraft";
+
+/** A draft can outlive a class that it is addressed to. */
+function useAudienceBlocker(): string | null {
+  const { classes } = useWorkspace();
+  const [classIds] = usePostDraftField("classIds");
+  const hasDeletedClass = classIds.some((classId) => !classes.some(({ id }) => id === classId));
+  return hasDeletedClass ? "A class was deleted. Choose the audience again." : null;
+}
 
 /** Publishes the user's draft. `blocker` says why it cannot be published yet. */
 export function usePostPublisher(onPublished: (postId: string) => void) {
   const { uid } = useSession().client;
   const { publishPost } = usePostActions();
+  const audienceBlocker = useAudienceBlocker();
   const uploadBlocker = useUploadBlocker(useDraftUploadOwner());
   const contentBlocker = usePostDraftStore(
     (drafts) => v.safeParse(postContentSchema, drafts[uid] ?? EMPTY_DRAFT).issues?.[0].message,
@@ -29,5 +39,5 @@ export function usePostPublisher(onPublished: (postId: string) => void) {
     onPublished(postId);
   }
 
-  return { publishDraft, blocker: contentBlocker ?? uploadBlocker };
+  return { publishDraft, blocker: contentBlocker ?? audienceBlocker ?? uploadBlocker };
 }

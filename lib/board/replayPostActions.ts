@@ -35,6 +35,7 @@ export async function replayPostReceiptAction(
   client: FacilityClient,
   action: PostReceiptAction,
 ): Promise<ReplayResult> {
+  // The default timeout, since nothing waits for a receipt and a cold start must not raise the offline banner.
   await callOperation(client, recordReceiptOperation, action);
   return COMMITTED;
 }

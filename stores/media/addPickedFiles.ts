@@ -16,11 +16,9 @@ interface Reservation {
 /** Returns the refusal, or null once the upload has begun. */
 async function prepareUpload(queue: UploadQueue, { id, pickedFile, mime }: Reservation) {
   const prepared = await prepareFile(pickedFile.uri, mime).catch(() => null);
-  const refusal = prepared
-    ? getSizeRefusal(pickedFile.name, prepared.size)
-    : getUnreadableRefusal(pickedFile.name);
-  if (prepared && refusal === null) await queue.beginUpload(id, prepared);
-  else queue.cancelUpload(id);
+  if (!prepared) return getUnreadableRefusal(pickedFile.name);
+  const refusal = getSizeRefusal(pickedFile.name, prepared.size);
+  if (refusal === null) await queue.beginUpload(id, prepared);
   return refusal;
 }
 
@@ -29,20 +27,27 @@ export async function addPickedFiles(
   queue: UploadQueue,
   facilityId: string,
   { owner, usedCount, maxCount }: PickRequest,
-  pickedFiles: PickedFile[],
+  pickedFiles: readonly PickedFile[],
 ): Promise<string[]> {
-  const refusals: (string | null)[] = [];
-  const reservations: Reservation[] = [];
-  for (const pickedFile of pickedFiles) {
-    const countRefusal = getCountRefusal(pickedFile.name, usedCount + reservations.length, maxCount);
-    refusals.push(countRefusal);
-    if (countRefusal !== null) continue;
+  function reserveUpload(pickedFile: PickedFile): Reservation {
     const id = createId();
     const { name, mime } = getUploadFormat(pickedFile);
     queue.reserveUpload(id, owner, { path: getMediaPath(facilityId, owner, id, mime), name, mime, size: 0 });
-    reservations.push({ id, pickedFile, mime });
+    return { id, pickedFile, mime };
   }
+
+  const waitingFiles = [...pickedFiles];
+  const reservations = waitingFiles.splice(0, maxCount - usedCount).map(reserveUpload);
+  const refusals: string[] = [];
   // One at a time, because a decoded camera image takes about 50 MB.
-  for (const reservation of reservations) refusals.push(await prepareUpload(queue, reservation));
-  return refusals.filter((refusal) => refusal !== null);
+  for (const reservation of reservations) {
+    const refusal = await prepareUpload(queue, reservation);
+    if (refusal === null) continue;
+    refusals.push(refusal);
+    queue.cancelUpload(reservation.id);
+    // The refused file's slot goes to the next waiting file, which this loop then reaches.
+    const nextFile = waitingFiles.shift();
+    if (nextFile) reservations.push(reserveUpload(nextFile));
+  }
+  return [...refusals, ...waitingFiles.map(({ name }) => getCountRefusal(name, maxCount))];
 }

@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { MediaFile } from "../../domain/media/mediaFile";
 import { matchesOwner, type OwnerFilter, type Upload, type UploadOwner } from "../../domain/media/upload";
 import type { MediaStore } from "../../services/mediaStore";
+import { createFileDeleter } from "./fileDeleter";
 import { transferFile } from "./transferFile";
 import type { UploadStorage } from "./uploadStorage";
 
@@ -17,6 +18,7 @@ export function createUploadQueue(storage: UploadStorage, mediaStore: MediaStore
   const store = createStore<{ uploads: Upload[] }>(() => ({ uploads: [] }));
   const registrations = new Set<{ filter: OwnerFilter; handler: UploadHandler }>();
   const limitTransfers = pLimit(MAX_CONCURRENT_TRANSFERS);
+  const { deleteStoredFile, retryDeletions } = createFileDeleter(storage, mediaStore);
   let isRunning = false;
 
   const findUpload = (id: string) => store.getState().uploads.find((upload) => upload.id === id);
@@ -31,11 +33,6 @@ export function createUploadQueue(storage: UploadStorage, mediaStore: MediaStore
     store.setState(({ uploads }) => ({ uploads: uploads.filter(({ id }) => id !== upload.id) }));
     // An upload that storage fails to remove returns after a restart, where it can be removed again.
     storage.removeUpload(upload).catch(() => undefined);
-  }
-
-  function deleteStoredFile(path: string): void {
-    // A failure leaves a file that no document refers to.
-    mediaStore?.remove(path).catch(() => undefined);
   }
 
   async function attachUpload(id: string): Promise<void> {
@@ -74,15 +71,16 @@ export function createUploadQueue(storage: UploadStorage, mediaStore: MediaStore
     if (findUpload(id)?.status === "failed") runUpload(id);
   }
 
-  function retryFailedUploads(): void {
+  function retryFailures(): void {
     for (const { id } of store.getState().uploads) retryUpload(id);
+    void retryDeletions();
   }
 
   return {
     store,
     storage,
     retryUpload,
-    retryFailedUploads,
+    retryFailures,
     deleteStoredFile,
 
     /** Lists a file that is still being resized, so that it blocks Send from the moment that it is picked. */
@@ -124,7 +122,7 @@ export function createUploadQueue(storage: UploadStorage, mediaStore: MediaStore
       isRunning = true;
       const restoredUploads = (await storage.readUploads()).filter(({ id }) => !findUpload(id));
       store.setState(({ uploads }) => ({ uploads: [...restoredUploads, ...uploads] }));
-      retryFailedUploads();
+      retryFailures();
     },
 
     /** Unfinished uploads stay in storage until their user signs in again. */

@@ -30,6 +30,7 @@ export function createUploadStorage(
   { facilityId, uid }: Identity,
 ) {
   const keyPrefix = `plumlet:uploads:v1:${facilityId}:${uid}:`;
+  const deletionKeyPrefix = `plumlet:deletions:v1:${facilityId}:${uid}:`;
   const pickRequestKey = `plumlet:pickRequest:v1:${facilityId}:${uid}`;
 
   async function readUpload(key: string): Promise<Upload | null> {
@@ -61,6 +62,12 @@ export function createUploadStorage(
       await storage.multiRemove([keyPrefix + upload.id]);
       await copies.removeLocalCopy(getCopyId(upload));
     },
+
+    /** The paths of stored files that have yet to be deleted. */
+    readDeletions: async () =>
+      (await listStorageKeys(storage, deletionKeyPrefix)).map((key) => key.slice(deletionKeyPrefix.length)),
+    writeDeletion: (path: string) => storage.setItem(deletionKeyPrefix + path, "pending"),
+    removeDeletion: (path: string) => storage.multiRemove([deletionKeyPrefix + path]),
 
     readPickRequest: () => readStoredValue<PickRequest>(storage, pickRequestKey, pickRequestSchema),
     writePickRequest: (request: PickRequest) => storage.setItem(pickRequestKey, JSON.stringify(request)),
