@@ -3,6 +3,8 @@ import { ClassScreen } from "../../components/account/ClassScreen";
 import { NoClassScreen } from "../../components/account/NoClassScreen";
 import { BookList } from "../../components/book/BookList";
 import { BookSplitView } from "../../components/book/BookSplitView";
+import { RoomActions } from "../../components/room/RoomActions";
+import { SleepCheckBanner } from "../../components/sleep/SleepCheckBanner";
 import { DateBar } from "../../components/ui/DateBar";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Loaded } from "../../components/ui/Loaded";
@@ -38,7 +40,16 @@ function ClassBook({ classRoom, navigation, route }: TabScreenProps<"Book"> & { 
 
   function renderRows(rows: EntryRow[]) {
     const selection = { rows, selectedChildId, onSelect: openEntry };
-    const list = <BookList {...selection} classId={classId} date={date} />;
+    const list = (
+      <>
+        {date === today && <RoomActions classId={classId} />}
+        <BookList {...selection} classId={classId} date={date} />
+        <SleepCheckBanner
+          classRoom={classRoom}
+          onPress={() => navigation.navigate("SleepCheck", { classId })}
+        />
+      </>
+    );
     return isTablet ? <BookSplitView {...selection} list={list} /> : list;
   }
 

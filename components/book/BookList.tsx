@@ -7,7 +7,7 @@ import { formatNap } from "../../domain/book/entryText";
 import type { LocalDate } from "../../domain/schemas";
 import { useParentEntries } from "../../hooks/book/useParentEntries";
 import { createThemedStyles } from "../../hooks/useActiveTheme";
-import { WakeButton } from "../sleep/WakeButton";
+import { NapButton } from "../sleep/NapButton";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { Badge } from "../ui/Badge";
@@ -15,7 +15,7 @@ import { Column, Row } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
 import { listEntryBadges } from "./entryBadges";
 
-export interface BookListProps {
+interface BookListProps {
   classId: string;
   date: LocalDate;
   rows: EntryRow[];
@@ -71,7 +71,7 @@ export function BookList({ classId, date, rows, selectedChildId, onSelect }: Boo
             </Row>
           </Row>
         </Touchable>
-        {!row.isLocked && findOpenNap(row.record) && <WakeButton row={row} />}
+        {!row.isLocked && findOpenNap(row.record) && <NapButton row={row} />}
       </View>
     );
   }

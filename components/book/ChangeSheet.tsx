@@ -55,7 +55,7 @@ export function ChangeSheet<TInput extends FieldValues, TOutput>(props: ChangeSh
   }
 
   function removeRow(change: EntryChange): void {
-    recordBatch([{ row, change }], () => `${subject} removed`);
+    recordBatch(`${subject} removed`, [{ row, change }]);
     onClose();
   }
 

@@ -7,7 +7,7 @@ import { formatNap, formatNapDuration } from "../../domain/book/entryText";
 import { formatTime, typedTimeSchema } from "../../domain/time/timeText";
 import { useRowFactory } from "../../hooks/book/useRowFactory";
 import { useStaffNames } from "../../hooks/useStaffNames";
-import { WakeButton } from "../sleep/WakeButton";
+import { NapButton } from "../sleep/NapButton";
 import { FormTextField } from "../ui/FormTextField";
 import { ChangeSheet, type RowEdit, type RowSheetProps } from "./ChangeSheet";
 import { EntryLine } from "./EntryLine";
@@ -81,7 +81,7 @@ export function NapsCard({ row, record, isEditable }: RecordCardProps) {
             .join(" · ")}
           isEditable={isEditable}
           onEdit={() => setEdit({ before: nap, initial: nap })}
-          control={nap.end === null && <WakeButton row={row} />}
+          control={nap.end === null && <NapButton row={row} />}
         />
       ))}
       {edit && <NapSheet {...edit} row={row} onClose={() => setEdit(null)} />}

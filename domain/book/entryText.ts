@@ -1,8 +1,9 @@
 import type { LocalDate } from "../schemas";
+import { formatCount } from "../text";
 import { formatDuration, formatTime } from "../time/timeText";
 import { getInstantInZone, getMinutesBetween } from "../time/zonedTime";
 import type { EntryChange, ValueChange } from "./entryChange";
-import type { Meal, Nap, Toilet } from "./entryRecord";
+import type { EntryRecord, Meal, Nap, Toilet } from "./entryRecord";
 import { formatTemperature, type TemperatureUnit } from "./temperature";
 
 export const MEAL_AMOUNT_LABELS: Record<Meal["amount"], string> = {
@@ -40,6 +41,26 @@ export function formatNapDuration({ start, end }: Nap, date: LocalDate, timezone
 /** "10:15 · Diaper", followed by any note. */
 export function formatToilet({ at, type, note }: Toilet): string {
   return [formatTime(at), TOILET_TYPE_LABELS[type], note].filter(Boolean).join(" · ");
+}
+
+/** "2 meals · 1 nap · note". */
+export function summarizeRecord({
+  meals,
+  naps,
+  toilets,
+  temperature,
+  note,
+  photoPaths,
+}: EntryRecord): string {
+  const parts = [
+    meals.length > 0 && formatCount(meals.length, "meal"),
+    naps.length > 0 && formatCount(naps.length, "nap"),
+    toilets.length > 0 && `${toilets.length} toileting`,
+    temperature !== null && "temperature",
+    note.trim() !== "" && "note",
+    photoPaths.length > 0 && formatCount(photoPaths.length, "photo"),
+  ];
+  return parts.filter(Boolean).join(" · ");
 }
 
 function describeValueChange<TValue>(

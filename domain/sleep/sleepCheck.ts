@@ -2,11 +2,13 @@ import * as v from "valibot";
 import { actionBaseEntries } from "../queue/actionBase";
 import { instantSchema, localDateSchema } from "../schemas";
 
+export const SLEEP_POSITIONS = ["back", "side", "tummy"] as const;
+
 const observationSchema = v.object({
   childId: v.string(),
   /** Lets an old log name a child who has since left. */
   childName: v.string(),
-  position: v.picklist(["back", "side", "tummy"]),
+  position: v.picklist(SLEEP_POSITIONS),
 });
 export type SleepObservation = v.InferOutput<typeof observationSchema>;
 export type SleepPosition = SleepObservation["position"];

@@ -1,5 +1,6 @@
 import { invertChange, type EntryChange } from "../../domain/book/entryChange";
 import type { EntryRow } from "../../domain/book/entryRows";
+import { formatCount } from "../../domain/text";
 import { presentToast } from "../../stores/toastStore";
 import { playHapticTick } from "../../utils/haptics";
 import { useEntryChanges } from "./useEntryChanges";
@@ -9,14 +10,18 @@ export interface RowChange {
   change: EntryChange;
 }
 
+/** Such as "Lunch saved for 12 children (1 late addition)". */
+function describeBatch(summary: string, rows: EntryRow[]): string {
+  const subject = rows.length === 1 ? rows[0]?.name : `${rows.length} children`;
+  const lateCount = rows.filter(({ entry }) => entry.status !== "draft").length;
+  return `${summary} for ${subject}${lateCount > 0 ? ` (${formatCount(lateCount, "late addition")})` : ""}`;
+}
+
 /** Returns a function that records changes to one or more entries, and shows a toast whose Undo takes them all back. */
 export function useChangeBatch() {
   const { enqueueChange, recordChange } = useEntryChanges();
 
-  return function recordBatch(
-    batch: readonly RowChange[],
-    describeResult: (savedCount: number) => string,
-  ): void {
+  return function recordBatch(summary: string, batch: readonly RowChange[]): void {
     const savedChanges: RowChange[] = [];
     const refusals: string[] = [];
     for (const { row, change } of batch) {
@@ -30,10 +35,11 @@ export function useChangeBatch() {
       return;
     }
 
+    const savedRows = savedChanges.map(({ row }) => row);
     playHapticTick();
     presentToast({
       tone: refusals.length > 0 ? "warning" : "success",
-      message: [describeResult(savedChanges.length), ...refusals].join("\n"),
+      message: [describeBatch(summary, savedRows), ...refusals].join("\n"),
       action: {
         label: "Undo",
         onPress: () => savedChanges.forEach(({ row, change }) => enqueueChange(row, invertChange(change))),

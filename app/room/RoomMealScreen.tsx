@@ -1,0 +1,119 @@
+import { useState } from "react";
+import * as v from "valibot";
+import { MEAL_AMOUNT_OPTIONS } from "../../components/book/entryOptions";
+import { DiscardGuard } from "../../components/office/DiscardGuard";
+import { MenuCard } from "../../components/room/MenuCard";
+import { RoomChildCard } from "../../components/room/RoomChildCard";
+import { RoomList } from "../../components/room/RoomList";
+import { RoundButton } from "../../components/room/RoundButton";
+import { AllergyBadge } from "../../components/safety/AllergyBadge";
+import { RadioGroup } from "../../components/ui/RadioGroup";
+import { Screen } from "../../components/ui/Screen";
+import { Toggle } from "../../components/ui/Toggle";
+import type { Meal } from "../../domain/book/entryRecord";
+import type { EntryRow } from "../../domain/book/entryRows";
+import { formatMeal } from "../../domain/book/entryText";
+import { formatMealItem, parseMealItem, suggestMealName } from "../../domain/room/roomMeal";
+import { defineText } from "../../domain/schemas";
+import { useChangeBatch, type RowChange } from "../../hooks/book/useChangeBatch";
+import { useRowFactory } from "../../hooks/book/useRowFactory";
+import { useChildChoices } from "../../hooks/room/useChildChoices";
+import { usePresentRows } from "../../hooks/room/usePresentRows";
+import { useRecentMenus } from "../../hooks/room/useRecentMenus";
+import { useRoom } from "../../hooks/room/useRoom";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import type { StackScreenProps } from "../navigation/routeTypes";
+
+// The limit leaves room in a meal's `item` for the meal's name.
+const menuFormSchema = v.object({ menu: defineText(180, "Say what was served.") });
+
+export function RoomMealScreen({ route }: StackScreenProps<"RoomMeal">) {
+  const { classId } = route.params;
+  const { className, isFinished, finishRound } = useRoom(classId);
+  const { rowsState, rows, presentText } = usePresentRows(classId);
+  const { recentMenus, rememberMenu } = useRecentMenus(classId);
+  const { createMeal, getCurrentTime } = useRowFactory();
+  const recordBatch = useChangeBatch();
+  const amounts = useChildChoices<Meal["amount"] | "leftOut">();
+  const [mealName, setMealName] = useState(() => suggestMealName(getCurrentTime()));
+  const { form, control, submitForm, isDirty } = useSchemaForm({
+    schema: menuFormSchema,
+    defaultValues: { menu: "" },
+    onSubmit: saveMeal,
+  });
+  const getAmount = (row: EntryRow) => amounts.getChoice(row) ?? "all";
+
+  function saveMeal({ menu }: { menu: string }): void {
+    const item = formatMealItem(mealName, menu);
+    const batch = rows.flatMap((row): RowChange[] => {
+      const amount = getAmount(row);
+      return amount === "leftOut"
+        ? []
+        : [{ row, change: { field: "meals", before: null, after: { ...createMeal(), item, amount } } }];
+    });
+    recordBatch(`${mealName} saved`, batch);
+    rememberMenu(menu);
+    finishRound();
+  }
+
+  function renderChild(row: EntryRow) {
+    const amount = getAmount(row);
+    const loggedMeal = row.record.meals.find(({ item }) => parseMealItem(item).mealName === mealName);
+    return (
+      <RoomChildCard
+        addsRow
+        row={row}
+        badge={<AllergyBadge allergies={row.child?.allergies} />}
+        detail={loggedMeal && `Already logged: ${formatMeal(loggedMeal)}`}
+        control={
+          <Toggle
+            label={`Include ${row.name}`}
+            value={amount !== "leftOut"}
+            onChange={(isIncluded) => amounts.setChoice(row, isIncluded ? undefined : "leftOut")}
+          />
+        }
+      >
+        <RadioGroup
+          label={`Amount eaten by ${row.name}`}
+          options={MEAL_AMOUNT_OPTIONS}
+          value={amount}
+          onChange={(value) => amounts.setChoice(row, value)}
+        />
+      </RoomChildCard>
+    );
+  }
+
+  return (
+    <Screen
+      title={`${mealName} for ${className}`}
+      subtitle={presentText}
+      footer={
+        rows.length > 0 && (
+          <RoundButton
+            verb="Save"
+            childCount={rows.filter((row) => getAmount(row) !== "leftOut").length}
+            emptyLabel="Include at least one child"
+            isBusy={isFinished}
+            onPress={submitForm}
+          />
+        )
+      }
+    >
+      <RoomList
+        state={rowsState}
+        header={
+          <MenuCard
+            control={control}
+            mealName={mealName}
+            recentMenus={recentMenus}
+            onSelectMealName={setMealName}
+            onSelectMenu={(menu) => form.setValue("menu", menu, { shouldDirty: true, shouldValidate: true })}
+          />
+        }
+      >
+        {renderChild}
+      </RoomList>
+      <DiscardGuard isActive={(isDirty || amounts.hasChoices) && !isFinished} />
+    </Screen>
+  );
+}

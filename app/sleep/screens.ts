@@ -1,0 +1,1 @@
+export { SleepCheckScreen } from "./SleepCheckScreen";
