@@ -3,8 +3,8 @@ import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { Child } from "../../domain/office/child";
 import { filterBySearch } from "../../domain/office/search";
 import { formatDate } from "../../domain/time/zonedTime";
-import { useAllChildren } from "../../hooks/reports/useAllChildren";
-import { mapLoadState } from "../../stores/loadState";
+import { useChildren } from "../../hooks/office/useChildren";
+import { combineLoadStates } from "../../stores/loadState";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { ListRow } from "../ui/ListRow";
@@ -21,8 +21,8 @@ interface ChildSearchProps {
 
 function ChildResults({ query, onSelect }: Pick<ChildSearchProps, "onSelect"> & { query: string }) {
   const { classes } = useWorkspace();
-  const state = mapLoadState(useAllChildren(), (children) =>
-    filterBySearch(children, query, (child) => child.name),
+  const state = combineLoadStates(useChildren("active"), useChildren("withdrawn"), (active, withdrawn) =>
+    filterBySearch([...active, ...withdrawn], query, (child) => child.name),
   );
 
   function describeChild({ classId, birthDate, active }: Child): string {

@@ -29,7 +29,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
+    width: 224,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

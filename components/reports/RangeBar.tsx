@@ -1,7 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { formatDateRange, getRangeUnit, shiftRange, type DateRange } from "../../domain/reports/dateRange";
 import { useToday } from "../../hooks/useNow";
 import { IconButton } from "../ui/IconButton";
@@ -15,7 +14,7 @@ export function RangeBar({ range, onChange }: { range: DateRange; onChange(range
   const [isChoosing, setIsChoosing] = useState(false);
   const unit = getRangeUnit(range);
   return (
-    <Row style={styles.bar}>
+    <Row>
       <IconButton
         variant="header"
         icon={ChevronLeft}
@@ -40,5 +39,3 @@ export function RangeBar({ range, onChange }: { range: DateRange; onChange(range
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ bar: { flexGrow: 1, flexShrink: 1, flexBasis: 320 } });

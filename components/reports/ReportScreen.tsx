@@ -23,23 +23,19 @@ export function ReportScreen({ heading, filterControl, scopeChoice, footer, chil
   const { filter, setRange, setScope } = filterControl;
   const isTablet = useIsTablet();
   const [isChoosingScope, setIsChoosingScope] = useState(false);
-  const filterBar = (
-    <Row wraps style={isTablet && styles.besideTitle}>
-      <RangeBar range={filter.range} onChange={setRange} />
-      <FilterButton
-        text={heading.scopeName}
-        purpose={`choose a ${scopeChoice}`}
-        onPress={() => setIsChoosingScope(true)}
-      />
-    </Row>
-  );
+  const scopeAction = { label: `choose a ${scopeChoice}`, onPress: () => setIsChoosingScope(true) };
+  const rangeBar = <RangeBar range={filter.range} onChange={setRange} />;
+  const phoneHeader = { subtitle: heading.scopeName, titleAction: scopeAction, headerContent: rangeBar };
+  const tabletHeader = {
+    actions: (
+      <Row style={styles.besideTitle}>
+        {rangeBar}
+        <FilterButton text={heading.scopeName} purpose={scopeAction.label} onPress={scopeAction.onPress} />
+      </Row>
+    ),
+  };
   return (
-    <Screen
-      title={heading.title}
-      actions={isTablet && filterBar}
-      headerContent={!isTablet && filterBar}
-      footer={footer}
-    >
+    <Screen title={heading.title} {...(isTablet ? tabletHeader : phoneHeader)} footer={footer}>
       {children}
       {isChoosingScope && (
         <ScopeSheet

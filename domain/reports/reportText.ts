@@ -4,7 +4,7 @@ import { formatDate, getDateInZone } from "../time/zonedTime";
 import type { RegisterDay } from "./register";
 import type { RegisterTotals } from "./registerTotals";
 
-/** About 200 pages. A device lays out the whole document in memory before it prints. */
+/** About 240 pages. A device lays out the whole document in memory before it prints. */
 const MAX_PRINT_LINES = 5_000;
 
 export const TOTAL_HEADINGS = ["Present", "Absent", "Hours"];

@@ -9,18 +9,18 @@ import { useIsTablet } from "../useIsTablet";
 import { useToday } from "../useNow";
 
 const DAYS_PER_WEEK = 7;
-const TOTAL_COLUMN_COUNT = 3;
+const DIGIT_WIDTH = 8;
 
 /** At the default text size. A phone has no total columns and shows the totals under the name. */
-const PHONE_WIDTHS = { minName: 124, minCell: 28, maxCell: 32, total: 0 };
-const TABLET_WIDTHS = { minName: 170, minCell: 24, maxCell: 44, total: 70 };
+const PHONE_WIDTHS = { minName: 124, minCell: 28, maxCell: 30, totals: [] };
+const TABLET_WIDTHS = { minName: 170, minCell: 24, maxCell: 44, totals: [62, 58, 88] };
 
 export interface GridLayout {
   /** The dates that fit on screen. */
   columns: RegisterColumn[];
   cellWidth: number;
-  /** Zero when there are no total columns. */
-  totalWidth: number;
+  /** One for each total column. */
+  totalWidths: number[];
 }
 
 export interface GridPaging {
@@ -30,7 +30,10 @@ export interface GridPaging {
 }
 
 /** Shows the whole range where it fits, and otherwise as many whole weeks at a time as fit, starting at today. */
-export function useGridLayout({ from, to }: DateRange): { layout: GridLayout; paging: GridPaging } {
+export function useGridLayout(
+  { from, to }: DateRange,
+  rowCount: number,
+): { layout: GridLayout; paging: GridPaging } {
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const widths = useIsTablet() ? TABLET_WIDTHS : PHONE_WIDTHS;
@@ -41,22 +44,26 @@ export function useGridLayout({ from, to }: DateRange): { layout: GridLayout; pa
     allColumns.find(({ date }) => date === today)?.index ?? 0,
   );
 
-  const totalWidth = widths.total * fontScale;
+  const totalWidths = useMemo(() => widths.totals.map((total) => total * fontScale), [widths, fontScale]);
+  // A date's total has at most as many digits as `rowCount`.
+  const minCellWidth = Math.max(widths.minCell, String(rowCount).length * DIGIT_WIDTH) * fontScale;
   const rowWidth = width - insets.left - insets.right - 2 * SPACING.gutter;
-  const datesWidth = rowWidth - widths.minName - TOTAL_COLUMN_COUNT * totalWidth;
-  const fittingCount = Math.max(1, Math.floor(datesWidth / (widths.minCell * fontScale)));
+  const datesWidth = rowWidth - widths.minName - totalWidths.reduce((sum, total) => sum + total, 0);
+  const fittingCount = Math.max(1, Math.floor(datesWidth / minCellWidth));
   const wholeWeeksCount = fittingCount - (fittingCount % DAYS_PER_WEEK) || fittingCount;
   const pageSize = fittingCount >= allColumns.length ? allColumns.length : wholeWeeksCount;
   const pageIndex = Math.floor(shownColumnIndex / pageSize);
-  const cellWidth = Math.floor(Math.min(datesWidth / pageSize, widths.maxCell * fontScale));
+  const cellWidth = Math.floor(
+    Math.min(datesWidth / pageSize, Math.max(minCellWidth, widths.maxCell * fontScale)),
+  );
 
   const layout = useMemo(
     () => ({
       columns: allColumns.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize),
       cellWidth,
-      totalWidth,
+      totalWidths,
     }),
-    [allColumns, pageIndex, pageSize, cellWidth, totalWidth],
+    [allColumns, pageIndex, pageSize, cellWidth, totalWidths],
   );
   return {
     layout,

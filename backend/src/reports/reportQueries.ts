@@ -1,3 +1,4 @@
+import { Readable } from "node:stream";
 import { getFirestore, type DocumentSnapshot, type Query } from "firebase-admin/firestore";
 import * as v from "valibot";
 import type { CollectionName } from "../../../domain/collections";
@@ -50,7 +51,8 @@ export async function readReportDocuments<TDocument>(
   const documents: TDocument[] = [];
   const malformedIds: string[] = [];
   // Streaming frees each snapshot, which is many times the size of its parsed document.
-  for await (const snapshot of query.stream() as AsyncIterable<unknown> as AsyncIterable<DocumentSnapshot>) {
+  const snapshots: AsyncIterable<DocumentSnapshot> = Readable.from(query.stream());
+  for await (const snapshot of snapshots) {
     const parsed = v.safeParse(schema, { ...snapshot.data(), id: snapshot.id });
     if (parsed.success) documents.push(parsed.output);
     else malformedIds.push(snapshot.id);

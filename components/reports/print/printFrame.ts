@@ -73,7 +73,7 @@ export function buildPrintDocument(
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${heading.fileName}</title>
-        ${buildPrintStyles(orientation)}
+        ${buildPrintStyles(orientation, `${heading.facilityName} · ${heading.title}`)}
       </head>
       <body>
         <header>

@@ -64,7 +64,10 @@ function renderChildLine(row: RegisterRow, period: GridPeriod): Html {
 }
 
 function renderCountLine(label: string, rows: RegisterRow[], period: GridPeriod, className = ""): Html {
-  const countCells = period.shownColumns.map((column) => html`<td>${countAttendedOnDate(rows, column)}</td>`);
+  const countCells = period.shownColumns.map((column) => {
+    const count = countAttendedOnDate(rows, column);
+    return html`<td class="${count !== null && count >= 1000 && "four-digits"}">${count}</td>`;
+  });
   return html`<tr class="${className}">
     <th scope="row">${label}</th>
     ${countCells}${renderTotalCells(rows, period)}
@@ -80,9 +83,9 @@ function renderGrid(title: string, rows: RegisterRow[], period: GridPeriod, line
     subtitle: `${period.label} · ${formatCount(countChildren(rows), "child", "children")}`,
     className: "grid",
     columns: [
-      { heading: "Name", widthPercent: 18 },
+      { heading: "Name", widthPercent: 17 },
       ...dateColumns,
-      ...TOTAL_HEADINGS.map((heading) => ({ heading, widthPercent: heading === "Hours" ? 7 : 4.5 })),
+      ...TOTAL_HEADINGS.map((heading) => ({ heading, widthPercent: heading === "Hours" ? 7 : 4.8 })),
     ],
     rows: [lines, renderCountLine("Total present", rows, period, "total")],
   });
@@ -91,7 +94,7 @@ function renderGrid(title: string, rows: RegisterRow[], period: GridPeriod, line
 function renderClassGrid(classRows: Group<RegisterRow>, period: GridPeriod): Html {
   const childLines = classRows.map((row) => renderChildLine(row, period));
   const grid = renderGrid(classRows[0].className, classRows, period, childLines);
-  return html`<section class="unbroken">${grid}${LEGEND}</section>`;
+  return html`<section class="unbroken">${grid}${period.shownColumns.length > 0 && LEGEND}</section>`;
 }
 
 function renderPeriod(allRows: RegisterRow[], period: GridPeriod): HtmlValue {

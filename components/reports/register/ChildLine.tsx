@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
 import type { RegisterColumn, RegisterRow } from "../../../domain/reports/register";
 import { sumRows } from "../../../domain/reports/registerTotals";
 import {
@@ -23,9 +22,6 @@ export const ChildLine = memo(function ChildLine({ row, layout, onPress }: Child
   const totals = sumRows([row]);
   const warning = totals.missingDepartureCount > 0 && describeMissingDepartures(totals.missingDepartureCount);
   const withdrawnText = row.isWithdrawn && "Withdrawn";
-  const caption = [withdrawnText, layout.totalWidth === 0 && describeTotals(totals)]
-    .filter(Boolean)
-    .join(" · ");
 
   function renderCell({ index }: RegisterColumn) {
     const cell = row.cells[index];
@@ -33,13 +29,16 @@ export const ChildLine = memo(function ChildLine({ row, layout, onPress }: Child
   }
 
   const line = (
-    <GridLine layout={layout} renderCell={renderCell} totalTexts={listTotalTexts(totals)}>
-      <AppText variant="strong" style={styles.name}>
-        {row.name}
-      </AppText>
-      {caption !== "" && (
+    <GridLine
+      layout={layout}
+      renderCell={renderCell}
+      totalTexts={listTotalTexts(totals)}
+      totalsCaption={describeTotals(totals)}
+    >
+      <AppText variant="strong">{row.name}</AppText>
+      {withdrawnText && (
         <AppText variant="caption" color="secondaryText">
-          {caption}
+          {withdrawnText}
         </AppText>
       )}
       {warning && (
@@ -59,5 +58,3 @@ export const ChildLine = memo(function ChildLine({ row, layout, onPress }: Child
     </Touchable>
   );
 });
-
-const styles = StyleSheet.create({ name: { maxWidth: "100%" } });

@@ -17,7 +17,7 @@ interface ChildRegisterProps {
 
 /** One child's line of the grid, followed by a card for each of their days. */
 export function ChildRegister({ rows, range, onOpenDay }: ChildRegisterProps) {
-  const { layout, paging } = useGridLayout(range);
+  const { layout, paging } = useGridLayout(range, rows.length);
   const items = rows
     .flatMap(({ classId, childId, days }) => days.map((day) => ({ classId, childId, day })))
     .sort((first, second) => first.day.date.localeCompare(second.day.date));

@@ -22,7 +22,7 @@ const CONTENT_OPTIONS = [
   { value: false, label: "Grid only" },
 ];
 const EVERY_DAY_HINT =
-  "A line for each child and day: visits, hours, absence reason, recorder and corrections.";
+  "A line for each child and day: visits, hours, absence reason, recorder and corrections. On paper, a month takes about a page a child.";
 const GRID_ONLY_HINT = "A line for each child and a column for each day, with totals.";
 
 export interface RegisterExportProps {

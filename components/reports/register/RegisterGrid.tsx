@@ -35,14 +35,15 @@ interface RegisterGridProps {
 }
 
 export function RegisterGrid({ rows, range, onOpenChild }: RegisterGridProps) {
-  const { layout, paging } = useGridLayout(range);
+  const { layout, paging } = useGridLayout(range, rows.length);
   const handleOpenChild = useStableCallback(onOpenChild);
   const [isMissingFilterOn, setIsMissingFilterOn] = useState(false);
   const { missingDepartureCount } = useMemo(() => sumRows(rows), [rows]);
   const showsOnlyMissing = isMissingFilterOn && missingDepartureCount > 0;
   const items = useMemo(() => listGridItems(rows, showsOnlyMissing), [rows, showsOnlyMissing]);
+  const hasSeveralClasses = new Set(rows.map((row) => row.classId)).size > 1;
 
-  return (
+  const summary = (
     <>
       {missingDepartureCount > 0 && (
         <Banner
@@ -58,6 +59,17 @@ export function RegisterGrid({ rows, range, onOpenChild }: RegisterGridProps) {
           />
         </Banner>
       )}
+      {hasSeveralClasses && (
+        <TotalLine
+          label={formatCount(countChildren(rows), "child", "children")}
+          rows={rows}
+          layout={layout}
+        />
+      )}
+    </>
+  );
+  return (
+    <>
       <GridHeading layout={layout} paging={paging} />
       <FlashList
         key={String(showsOnlyMissing)}
@@ -71,10 +83,10 @@ export function RegisterGrid({ rows, range, onOpenChild }: RegisterGridProps) {
             <ChildLine row={item} layout={layout} onPress={handleOpenChild} />
           )
         }
+        ListHeaderComponent={summary}
         ListFooterComponent={<MarkLegend symbolWidth={layout.cellWidth} />}
         maintainVisibleContentPosition={{ disabled: true }}
       />
-      <TotalLine label={formatCount(countChildren(rows), "child", "children")} rows={rows} layout={layout} />
     </>
   );
 }

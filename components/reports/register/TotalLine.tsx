@@ -23,15 +23,16 @@ export const TotalLine = memo(function TotalLine({ label, rows, layout }: TotalL
   );
   return (
     <View accessible role="group" aria-label={`${label}, ${describeTotals(totals)}`}>
-      <GridLine isShaded layout={layout} renderCell={renderCell} totalTexts={listTotalTexts(totals)}>
+      <GridLine
+        isShaded
+        layout={layout}
+        renderCell={renderCell}
+        totalTexts={listTotalTexts(totals)}
+        totalsCaption={describeTotals(totals)}
+      >
         <AppText variant="label" color="primary">
           {label}
         </AppText>
-        {layout.totalWidth === 0 && (
-          <AppText variant="caption" color="secondaryText">
-            {describeTotals(totals)}
-          </AppText>
-        )}
       </GridLine>
     </View>
   );
