@@ -52,7 +52,7 @@ async function checkRoster(
       );
     const problems = roster.problems.map(({ row, sheet, message }) => ({
       row,
-      message: sheet ? `Sheet “${sheet}”: ${message}` : message,
+      message: (sheet ? `Sheet “${sheet}”: ` : "") + message.replaceAll("\n", " "),
     }));
     return { children: roster.children, problems };
   } catch (error) {

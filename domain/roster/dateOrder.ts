@@ -2,7 +2,7 @@ import type { LocalDate } from "../schemas";
 import { addDays } from "../time/zonedTime";
 import { listDateReadings, type DateOrder, type DateReadings } from "./dateText";
 
-const YEAR_LAST_ORDERS: DateOrder[] = ["dmy", "mdy"];
+export const YEAR_LAST_ORDERS: DateOrder[] = ["dmy", "mdy"];
 const MAX_USUAL_AGE_DAYS = 13 * 365;
 
 /**

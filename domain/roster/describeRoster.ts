@@ -1,4 +1,4 @@
-import { formatWeekday } from "../office/calendar";
+import { formatWeekday, WEEKDAYS } from "../office/calendar";
 import type { ScheduleDay } from "../office/child";
 import { formatTime } from "../time/timeText";
 import { formatBirthDate } from "./dateText";
@@ -7,6 +7,7 @@ import type { DraftChild, RosterDraft } from "./rosterDraft";
 import type { Hours, RosterChild, RosterGuardian } from "./rosterFile";
 
 const MIN_RANGE_DAY_COUNT = 3;
+const SHORT_WEEKDAY_NAMES = WEEKDAYS.map((weekday) => formatWeekday(weekday, "short"));
 
 export function joinFacts(...facts: (string | null | false)[]): string {
   return facts.filter(Boolean).join(" · ");
@@ -19,7 +20,7 @@ function formatHours({ expectedIn, expectedOut }: Hours): string {
 }
 
 function formatWeekdays(weekdays: number[]): string {
-  const names = weekdays.map((weekday) => formatWeekday(weekday, "short"));
+  const names = weekdays.map((weekday) => SHORT_WEEKDAY_NAMES[weekday - 1]);
   const isConsecutive = Math.max(...weekdays) - Math.min(...weekdays) === weekdays.length - 1;
   return isConsecutive && names.length >= MIN_RANGE_DAY_COUNT
     ? `${names[0]}–${names.at(-1)}`

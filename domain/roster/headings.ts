@@ -23,20 +23,26 @@ const NAME_CELL = /^[^\d@]+$/;
 const CHILD = "(child|children|student|pupil|kid|learner)s?";
 const FIRST_NAME = "(legal)?((first|given|christian|fore|f)names?|first)";
 const LAST_NAME = "(legal)?((last|family|sur|l)name|last)";
+const BIRTH_DATE = "(birthdate|birthday|dateofbirth|dob|born|bday)([dmy]{3,8})?";
 const USUAL = "(usual|expected|scheduled|booked|regular|normal|enrolled|attendance|care)?";
 const NUMBER = "(numbers?|num|no)?";
 
+/** A rule's position is its rank. "Child first name" beats "First name", which on an enrolment form is the parent's. */
 const CHILD_RULES: HeadingRule<ChildField>[] = [
   ["name", `${CHILD}(full|legal)?names?|(full)?name(of|ofthe)?${CHILD}`],
+  ["name", CHILD, NAME_CELL],
   ["name", "(full|legal)?names?|last(name)?first(name)?|first(name)?(and)?last(name)?"],
   ["name", CHILD],
-  ["firstName", `(${CHILD})?(name)?${FIRST_NAME}`],
-  ["lastName", `(${CHILD})?(name)?${LAST_NAME}`],
+  ["firstName", `${CHILD}(name)?${FIRST_NAME}`],
+  ["firstName", `(name)?${FIRST_NAME}`],
+  ["lastName", `${CHILD}(name)?${LAST_NAME}`],
+  ["lastName", `(name)?${LAST_NAME}`],
   ["className", `(${CHILD}|current|primary|assigned)?(class(es)?|classrooms?|homeroom)(name)?`],
   ["className", `(${CHILD}|current|primary|assigned)?rooms?(name)?`],
   ["className", "(class|age)?group(name)?|room(number|no)"],
   ["className", "program(me)?|grade"],
-  ["birthDate", `(${CHILD})?(birthdate|birthday|dateofbirth|dob|born|bday)`],
+  ["birthDate", `${CHILD}${BIRTH_DATE}`],
+  ["birthDate", BIRTH_DATE],
   ["allergies", ".*allerg.*"],
   ["status", `(${CHILD}|enroll?ment)?status`],
   ["days", `${USUAL}(week)?days(attending|attended|enrolled|booked|ofweek|oftheweek|andtimes|times)?`],

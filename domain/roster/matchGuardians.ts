@@ -38,7 +38,15 @@ function buildQuestionFields(
   };
 }
 
-function mergeGuardian(guardian: DraftGuardian, { name, phone }: RosterGuardian): DraftGuardian {
+function fillMissingFields(guardian: DraftGuardian, { name, phone }: RosterGuardian): DraftGuardian {
+  return {
+    ...guardian,
+    name: guardian.name === UNNAMED_GUARDIAN_NAME && name !== null ? name : guardian.name,
+    phone: guardian.phone ?? phone,
+  };
+}
+
+function updateFields(guardian: DraftGuardian, { name, phone }: RosterGuardian): DraftGuardian {
   return {
     ...guardian,
     name: name === null || isSameName(name, guardian.name) ? guardian.name : name,
@@ -88,11 +96,11 @@ export function matchGuardians(
     const id = draft.createId(`guardian|${draft.getRowId(row)}|${index}`);
     const result = findGuardian(listed, id);
     const guardian = result.match ?? { id, name: UNNAMED_GUARDIAN_NAME, phone: null, childNames: {} };
-    // When siblings' rows disagree about a guardian, the first row wins and later rows only fill in a missing phone.
-    const isPlanned = draft.plannedIds.has(guardian.id);
-    const merged = isPlanned
-      ? { ...guardian, phone: guardian.phone ?? listed.phone }
-      : mergeGuardian(guardian, listed);
-    return { ...result, merged };
+    // Only the row of a child who already has this guardian can change them, and among siblings the first row wins.
+    const canUpdate = child.guardianIds.includes(guardian.id) && !draft.plannedIds.has(guardian.id);
+    return {
+      ...result,
+      merged: canUpdate ? updateFields(guardian, listed) : fillMissingFields(guardian, listed),
+    };
   });
 }

@@ -15,7 +15,8 @@ function containsWords(name: string, words: string): boolean {
 
 /** Beside a lone "Surname" or "First name" column, `name` holds either the whole name or its other part. */
 export function joinName(name: string, firstName: string, lastName: string): string {
-  if (firstName && lastName) return `${firstName} ${lastName}`;
+  if (firstName && lastName)
+    return ["", firstName, lastName].includes(name) ? `${firstName} ${lastName}` : name;
   if (containsWords(name, firstName || lastName)) return name;
   return [firstName, name, lastName].filter(Boolean).join(" ");
 }

@@ -181,12 +181,15 @@ describe("guardians", () => {
     });
   });
 
-  test("choosing a stored guardian links them and keeps their phone", () => {
-    expect(planWithAnswer(["Ben Ito,Robins,,,Ada Okoye"], "ada")).toMatchObject({
-      children: [{ guardianIds: ["ada"] }],
-      guardians: [],
-    });
-  });
+  test.each(["Ada Okoye,", "Mrs Okoye,07700 900123"])(
+    "choosing a stored guardian for %s links them unchanged",
+    (cells) => {
+      expect(planWithAnswer([`Ben Ito,Robins,,,${cells}`], "ada")).toMatchObject({
+        children: [{ guardianIds: ["ada"] }],
+        guardians: [],
+      });
+    },
+  );
 
   test("a child's own guardian takes a new phone", () => {
     expect(planRows(["Amara Okoye,Robins,2023-04-15,,Ada Okoye,020 7946 0123"])).toMatchObject({

@@ -2,19 +2,21 @@ import * as v from "valibot";
 import { normalizeSpacing, OFFICE_LIMITS, phoneSchema } from "../office/inputs";
 import type { LocalDate } from "../schemas";
 import type { Column, ColumnMap, ColumnsByField } from "./columns";
-import { listPossibleDates } from "./dateOrder";
+import { listPossibleDates, YEAR_LAST_ORDERS } from "./dateOrder";
 import { formatBirthDate, type DateOrder } from "./dateText";
 import type { GuardianField } from "./headings";
 import { joinName, putFirstNameFirst } from "./nameText";
 import { readSchedule } from "./readSchedule";
 import type { RosterChild, RosterGuardian, RowLocation } from "./rosterFile";
 import type { RowReader } from "./rowReader";
+import { TICK_PATTERN } from "./scheduleText";
 
 /** Anything earlier is a typing mistake, a parent's birth date or an export's stand-in for no date. */
 const EARLIEST_BIRTH_DATE = "1990-01-01";
 
 const NO_ALLERGY_PATTERN =
   /^([-–—]*|0|n|no|false|nil|null|#?n\/?a|nk[df]?a|(none|no)( known| reported)?( allerg(y|ies))?)\.?$/i;
+const GENERAL_ALLERGY_HEADING_PATTERN = /^(has|any|known)?[ _]?allerg[a-z]*\W*(y\w*\/n\w*\W*)?$/i;
 const NOT_ENROLLED_PATTERN =
   /withdrawn|inactive|graduated|left|archived|removed|wait|prospect|(un|dis|not )enrolled/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
@@ -25,24 +27,35 @@ export interface DateContext {
   today: LocalDate;
 }
 
+function findBirthDateProblem(text: string, dates: LocalDate[], today: LocalDate): string | null {
+  const [date] = dates;
+  if (date === undefined)
+    return listPossibleDates(text, YEAR_LAST_ORDERS).length > 0
+      ? "has its day and month the other way round from the order that you chose."
+      : "is not a date. Write it like 2023-04-15 or 15 Apr 2023.";
+  if (dates.length > 1)
+    return `could be ${dates.map(formatBirthDate).join(" or ")}. Say whether the day or the month comes first.`;
+  if (date > today) return "is in the future. Check the year.";
+  return date < EARLIEST_BIRTH_DATE ? "is too long ago. Check the year." : null;
+}
+
 function readBirthDate(reader: RowReader, column: Column | undefined, { orders, today }: DateContext) {
   const text = reader.getValue(column);
   if (!column || !text) return null;
   const dates = listPossibleDates(text, orders);
-  const [date = null] = dates;
-  if (date === null) reader.reportCell(column, "is not a date. Write it like 2023-04-15 or 15 Apr 2023.");
-  else if (dates.length > 1)
-    reader.reportCell(
-      column,
-      `could be ${dates.map(formatBirthDate).join(" or ")}. Say whether the day or the month comes first.`,
-    );
-  else if (date > today) reader.reportCell(column, "is in the future. Check the year.");
-  else if (date < EARLIEST_BIRTH_DATE) reader.reportCell(column, "is too long ago. Check the year.");
-  return date;
+  const problem = findBirthDateProblem(text, dates, today);
+  if (problem) reader.reportCell(column, problem);
+  return dates[0] ?? null;
+}
+
+/** A tick under a heading that names the allergen, such as "Nut allergy", stands for that heading. */
+function listAllergyLines(cell: string, heading: string): string[] {
+  if (TICK_PATTERN.test(cell) && !GENERAL_ALLERGY_HEADING_PATTERN.test(heading)) return [heading];
+  return cell.split(/,?[\r\n]+/).map(normalizeSpacing);
 }
 
 function readAllergies({ cells }: RowReader, columns: Column[]): string {
-  const lines = columns.flatMap(({ index }) => (cells[index] ?? "").split(/,?[\r\n]+/)).map(normalizeSpacing);
+  const lines = columns.flatMap(({ index, heading }) => listAllergyLines(cells[index] ?? "", heading));
   return [...new Set(lines.filter((line) => !NO_ALLERGY_PATTERN.test(line)))].join(", ");
 }
 

@@ -48,6 +48,8 @@ describe("headings", () => {
     ["Name,Surname,Class,DOB", "Amara Okoye,Okoye"],
     ["Child’s Name *,Class (required),Date of birth (YYYY-MM-DD)", "Amara Okoye"],
     ['"Student Name (Last, First)",Primary Classroom,Born', '"Okoye, Amara"'],
+    ["first_name,last_name,child_first_name,child_last_name,Class,DOB", "Ada,Eze,Amara,Okoye"],
+    ["First name,Last name,Child's name,Class,DOB yyyy-mm-dd", "Ada,Eze,Amara Okoye"],
     ["Child #,Full name,Class,DOB", "17,  Amara   Okoye "],
   ])("%s with the name %s", (headings, name) => {
     expect(readLines(headings, `${name},Robins,2023-04-15`).children).toMatchObject([
@@ -121,6 +123,15 @@ describe("cells", () => {
     ['"egg\nmilk",penicillin', "egg, milk, penicillin"],
   ])("the allergy cells %j give %j", (cells, expected) => {
     expect(readColumns("Food allergies,Medication allergies", cells).children[0].allergies).toBe(expected);
+  });
+
+  test("a tick under an allergen's own heading names that allergen", () => {
+    expect(readColumns("Nut allergy,Egg allergy", "Yes,No").children[0].allergies).toBe("Nut allergy");
+  });
+
+  test("a date that contradicts the stated order is a problem", () => {
+    const sheets = findRosterSheets([buildSheet(["Name,Class,DOB", "Amara,Robins,04/15/2023"])]);
+    expect(readRoster(sheets, TODAY, "dmy").problems[0].message).toContain("the other way round");
   });
 
   test("a column per weekday takes ticks or hours", () => {

@@ -88,7 +88,7 @@ export function readRoster(sheets: RosterSheet[], today: LocalDate, dateOrder?: 
   for (const { location, sheetName, columns, reader } of rows) {
     const child = readChild(reader, columns, sheetName, dateContext);
     if (reader.problems.length === 0) validRows.push({ ...child, ...location });
-    else rowProblems.push({ ...location, name: child.name, message: reader.problems.join(" ") });
+    else rowProblems.push({ ...location, name: child.name, message: reader.problems.join("\n") });
   }
   const { children, problems: repeatProblems } = mergeRepeatedRows(unifyClassNames(validRows));
   const getSheetIndex = ({ sheet }: RowLocation) => sheets.findIndex(({ name }) => name === sheet);

@@ -36,6 +36,7 @@ export interface RosterChild extends RowLocation, Hours {
 export interface RosterProblem extends RowLocation {
   /** The child's name, or an empty string when the row has none. */
   name: string;
+  /** One line per fault. */
   message: string;
 }
 

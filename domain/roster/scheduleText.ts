@@ -18,7 +18,8 @@ const AFTERNOON_PATTERNS: Record<keyof Hours, RegExp> = {
 
 const TIME = String.raw`\d[\d:.h]{0,7}(?: ?[ap]\.?m?\.?(?![a-z]))?`;
 const TIME_RANGE_PATTERN = new RegExp(String.raw`(${TIME} ?(?:[-–—~]|to|until) ?${TIME})`, "i");
-const ATTENDS_PATTERN = /^(x|y|yes|true|1|[✓✔☑✅√•●○]\uFE0F?|am|pm|(full|half|all)( day)?|fd|hd)$/i;
+export const TICK_PATTERN = /^(x|y|yes|true|1|[✓✔☑✅√•●○]\uFE0F?)$/i;
+const SESSION_PATTERN = /^(am|pm|(full|half|all)( day)?|fd|hd)$/i;
 const DOES_NOT_ATTEND_PATTERN = /^(n|no|false|0|off)$/i;
 
 export function parseTime(text: string, field: keyof Hours): TimeOfDay | null {
@@ -58,7 +59,7 @@ export function parseSchedule(text: string): ScheduleDay[] | null {
 /** Parses a cell under a weekday's own heading, which holds a tick or that day's hours. */
 export function parseWeekdayCell(text: string, weekday: number): ScheduleDay[] | null {
   if (DOES_NOT_ATTEND_PATTERN.test(text)) return [];
-  const hours = ATTENDS_PATTERN.test(text) ? NO_HOURS : parseHours(text);
+  const hours = TICK_PATTERN.test(text) || SESSION_PATTERN.test(text) ? NO_HOURS : parseHours(text);
   return hours && [{ weekday, ...hours }];
 }
 

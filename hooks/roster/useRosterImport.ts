@@ -3,7 +3,7 @@ import { useSession } from "../../contexts/SessionContext";
 import { hasOpenQuestion, type Answers, type ImportPreview } from "../../domain/roster/importPreview";
 import { FILE_TOO_LARGE_MESSAGE, MAX_ROSTER_BYTES } from "../../domain/roster/limits";
 import { formatTemplateCsv } from "../../domain/roster/template";
-import { describeError, isTransientError } from "../../lib/firebase/errors";
+import { describeError, getErrorCode, isTransientError } from "../../lib/firebase/errors";
 import { confirmImport, previewImport } from "../../lib/roster/importRoster";
 import { readFileAsBase64, readFileSize } from "../../utils/media/localFiles";
 import { pickDocuments } from "../../utils/media/pickDocuments";
@@ -19,6 +19,12 @@ export interface ImportReview {
   file: { name: string; base64: string };
   preview: ImportPreview;
   answers: Answers;
+}
+
+/** A refusal saves nothing, but after a lost connection or a server fault some rows may be stored. */
+function describeImportFailure(error: unknown): string {
+  const isOutcomeUnknown = isTransientError(error) || getErrorCode(error) === "functions/unknown";
+  return isOutcomeUnknown ? INTERRUPTED_MESSAGE : describeError(error);
 }
 
 export function useRosterImport() {
@@ -83,8 +89,7 @@ export function useRosterImport() {
       setReview((current) => current && { ...current, answers: { ...current.answers, ...answers } }),
     submitAnswers: () => review && runTask(() => loadPreview(review.file, review.answers)),
     reopenQuestions: () => setReview((current) => current && { ...current, step: "questions" }),
-    importRoster: () =>
-      runTask(saveReview, (error) => (isTransientError(error) ? INTERRUPTED_MESSAGE : describeError(error))),
+    importRoster: () => runTask(saveReview, describeImportFailure),
   };
 }
 

@@ -46,6 +46,7 @@ test.each([
 
 test.each([
   ["commas", 'Name,Class,Allergies\nAmara,Robins,"egg, milk, soy"'],
+  ["a space after each comma", 'Name, Class, Allergies\nAmara, "Robins", "egg, milk, soy"'],
   ["semicolons", "Name;Class;Allergies\r\nAmara;Robins;egg, milk, soy\r\n"],
   ["tabs and old Mac line ends", "Name\tClass\tAllergies\rAmara\tRobins\tegg, milk, soy"],
   ["a sep= line", "sep=;\r\nName;Class;Allergies\nAmara;Robins;egg, milk, soy"],
@@ -57,6 +58,11 @@ test.each([
   expect((await readContent(text)).children).toMatchObject([
     { name: "Amara", className: "Robins", allergies: "egg, milk, soy" },
   ]);
+});
+
+test("quotes and spaces inside a quoted cell are kept", async () => {
+  const { children } = await readContent('Name,Class,Allergies\nAmara,Robins,"egg, ""tree"" nuts"');
+  expect(children[0].allergies).toBe('egg, "tree" nuts');
 });
 
 test("a workbook's date, time and number cells are read by value", async () => {
@@ -98,6 +104,7 @@ test("5,000 rows are read", async () => {
 
 test.each([
   ["5,001 rows", () => `name,class\n${"Amara,Robins\n".repeat(5_001)}`, "over 5,000 rows"],
+  ["200,000 rows", () => `name,class\n${"Amara,Robins\n".repeat(200_000)}`, "over 5,000 rows"],
   ["a file over 5 MB", () => Buffer.alloc(MAX_ROSTER_BYTES + 1), "over 5 MB"],
   [
     "a workbook that unpacks to 41 MB",
