@@ -1,10 +1,9 @@
 import type { PrintDocument } from "../domain/reports/html";
 
-/** Resolves once `markup` and its images have loaded. The sandbox allows the print dialog and no scripts. */
+/** Resolves once `markup` and its images have loaded. */
 function loadHiddenFrame(markup: string): Promise<HTMLIFrameElement> {
   return new Promise((resolve) => {
     const frame = document.createElement("iframe");
-    frame.sandbox.add("allow-modals", "allow-same-origin");
     frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0; visibility: hidden";
     frame.srcdoc = markup;
     frame.onload = () => resolve(frame);

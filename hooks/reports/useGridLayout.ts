@@ -24,12 +24,12 @@ export interface GridLayout {
 }
 
 export interface GridPaging {
-  pageIndex: number;
-  pageCount: number;
-  setPageIndex(pageIndex: number): void;
+  hasEarlierDates: boolean;
+  hasLaterDates: boolean;
+  shiftPage(direction: -1 | 1): void;
 }
 
-/** Shows the whole range where it fits, and otherwise as many whole weeks at a time as fit, starting at today. */
+/** Shows the whole range where it fits, and otherwise as many whole weeks at a time as fit, first those up to today. */
 export function useGridLayout(
   { from, to }: DateRange,
   rowCount: number,
@@ -39,9 +39,8 @@ export function useGridLayout(
   const widths = useIsTablet() ? TABLET_WIDTHS : PHONE_WIDTHS;
   const today = useToday();
   const allColumns = useMemo(() => listRegisterColumns({ from, to }), [from, to]);
-  // A column index, unlike a page index, still points at the same dates after a rotation.
-  const [shownColumnIndex, setShownColumnIndex] = useState(
-    allColumns.find(({ date }) => date === today)?.index ?? 0,
+  const [requestedEndIndex, setRequestedEndIndex] = useState(
+    allColumns.findIndex(({ date }) => date === today) + 1,
   );
 
   const totalWidths = useMemo(() => widths.totals.map((total) => total * fontScale), [widths, fontScale]);
@@ -52,25 +51,25 @@ export function useGridLayout(
   const fittingCount = Math.max(1, Math.floor(datesWidth / minCellWidth));
   const wholeWeeksCount = fittingCount - (fittingCount % DAYS_PER_WEEK) || fittingCount;
   const pageSize = fittingCount >= allColumns.length ? allColumns.length : wholeWeeksCount;
-  const pageIndex = Math.floor(shownColumnIndex / pageSize);
+  const endIndex = Math.min(Math.max(requestedEndIndex, pageSize), allColumns.length);
   const cellWidth = Math.floor(
     Math.min(datesWidth / pageSize, Math.max(minCellWidth, widths.maxCell * fontScale)),
   );
 
   const layout = useMemo(
     () => ({
-      columns: allColumns.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize),
+      columns: allColumns.slice(endIndex - pageSize, endIndex),
       cellWidth,
       totalWidths,
     }),
-    [allColumns, pageIndex, pageSize, cellWidth, totalWidths],
+    [allColumns, endIndex, pageSize, cellWidth, totalWidths],
   );
   return {
     layout,
     paging: {
-      pageIndex,
-      pageCount: Math.ceil(allColumns.length / pageSize),
-      setPageIndex: (index) => setShownColumnIndex(index * pageSize),
+      hasEarlierDates: endIndex > pageSize,
+      hasLaterDates: endIndex < allColumns.length,
+      shiftPage: (direction) => setRequestedEndIndex(endIndex + direction * pageSize),
     },
   };
 }

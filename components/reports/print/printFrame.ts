@@ -71,6 +71,7 @@ export function buildPrintDocument(
     <html lang="en">
       <head>
         <meta charset="utf-8" />
+        <meta http-equiv="Content-Security-Policy" content="script-src 'none'" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${heading.fileName}</title>
         ${buildPrintStyles(orientation, `${heading.facilityName} · ${heading.title}`)}

@@ -21,26 +21,27 @@ function renderDate({ date }: RegisterColumn) {
 }
 
 export function GridHeading({ layout, paging }: { layout: GridLayout; paging: GridPaging }) {
-  const { pageIndex, pageCount, setPageIndex } = paging;
+  const { hasEarlierDates, hasLaterDates, shiftPage } = paging;
+  const isPaged = hasEarlierDates || hasLaterDates;
   const months = new Set(layout.columns.map(({ date }) => formatDate(date, "LLL")));
   return (
     <GridLine isShaded layout={layout} renderCell={renderDate} totalTexts={TOTAL_HEADINGS}>
       <Row gap="none">
-        {pageCount > 1 && (
+        {isPaged && (
           <IconButton
             icon={ChevronLeft}
             label="Earlier days"
-            disabled={pageIndex === 0}
-            onPress={() => setPageIndex(pageIndex - 1)}
+            disabled={!hasEarlierDates}
+            onPress={() => shiftPage(-1)}
           />
         )}
         <AppText variant="captionStrong">{[...months].join("\n")}</AppText>
-        {pageCount > 1 && (
+        {isPaged && (
           <IconButton
             icon={ChevronRight}
             label="Later days"
-            disabled={pageIndex === pageCount - 1}
-            onPress={() => setPageIndex(pageIndex + 1)}
+            disabled={!hasLaterDates}
+            onPress={() => shiftPage(1)}
           />
         )}
       </Row>
