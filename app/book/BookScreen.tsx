@@ -5,12 +5,14 @@ import { BookList } from "../../components/book/BookList";
 import { BookSplitView } from "../../components/book/BookSplitView";
 import { RoomActions } from "../../components/room/RoomActions";
 import { SleepCheckBanner } from "../../components/sleep/SleepCheckBanner";
+import { Banner } from "../../components/ui/Banner";
 import { DateBar } from "../../components/ui/DateBar";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Loaded } from "../../components/ui/Loaded";
 import { MESSAGES } from "../../constants/messages";
 import { isEntryExpected, type EntryRow } from "../../domain/book/entryRows";
 import type { ClassRoom } from "../../domain/office/classRoom";
+import { hasUnreachedSource } from "../../hooks/book/useDayDocuments";
 import { useEntryRows } from "../../hooks/book/useEntryRows";
 import { useIsTablet } from "../../hooks/useIsTablet";
 import { useSelectedClass } from "../../hooks/useSelectedClass";
@@ -44,6 +46,13 @@ function ClassBook({ classRoom, navigation, route }: TabScreenProps<"Book"> & { 
       <>
         {date === today && <RoomActions classId={classId} />}
         <BookList {...selection} classId={classId} date={date} />
+        {hasUnreachedSource(rowsState) && (
+          <Banner
+            isInset
+            tone="neutral"
+            message="What colleagues logged today has not loaded yet. You can go on adding to it."
+          />
+        )}
         <SleepCheckBanner
           classRoom={classRoom}
           onPress={() => navigation.navigate("SleepCheck", { classId })}

@@ -1,19 +1,13 @@
 import { useState } from "react";
 import * as v from "valibot";
-import { MEAL_AMOUNT_OPTIONS } from "../../components/book/entryOptions";
 import { DiscardGuard } from "../../components/office/DiscardGuard";
+import { MealChoiceCard, type MealChoice } from "../../components/room/MealChoiceCard";
 import { MenuCard } from "../../components/room/MenuCard";
-import { RoomChildCard } from "../../components/room/RoomChildCard";
 import { RoomList } from "../../components/room/RoomList";
 import { RoundButton } from "../../components/room/RoundButton";
-import { AllergyBadge } from "../../components/safety/AllergyBadge";
-import { RadioGroup } from "../../components/ui/RadioGroup";
 import { Screen } from "../../components/ui/Screen";
-import { Toggle } from "../../components/ui/Toggle";
-import type { Meal } from "../../domain/book/entryRecord";
 import type { EntryRow } from "../../domain/book/entryRows";
-import { formatMeal } from "../../domain/book/entryText";
-import { formatMealItem, parseMealItem, suggestMealName } from "../../domain/room/roomMeal";
+import { formatMealItem, suggestMealName } from "../../domain/room/roomMeal";
 import { defineText } from "../../domain/schemas";
 import { useChangeBatch, type RowChange } from "../../hooks/book/useChangeBatch";
 import { useRowFactory } from "../../hooks/book/useRowFactory";
@@ -34,7 +28,7 @@ export function RoomMealScreen({ route }: StackScreenProps<"RoomMeal">) {
   const { recentMenus, rememberMenu } = useRecentMenus(classId);
   const { createMeal, getCurrentTime } = useRowFactory();
   const recordBatch = useChangeBatch();
-  const amounts = useChildChoices<Meal["amount"] | "leftOut">();
+  const amounts = useChildChoices<MealChoice>();
   const [mealName, setMealName] = useState(() => suggestMealName(getCurrentTime()));
   const { form, control, submitForm, isDirty } = useSchemaForm({
     schema: menuFormSchema,
@@ -47,40 +41,13 @@ export function RoomMealScreen({ route }: StackScreenProps<"RoomMeal">) {
     const item = formatMealItem(mealName, menu);
     const batch = rows.flatMap((row): RowChange[] => {
       const amount = getAmount(row);
-      return amount === "leftOut"
+      return amount === "excluded"
         ? []
         : [{ row, change: { field: "meals", before: null, after: { ...createMeal(), item, amount } } }];
     });
     recordBatch(`${mealName} saved`, batch);
     rememberMenu(menu);
     finishRound();
-  }
-
-  function renderChild(row: EntryRow) {
-    const amount = getAmount(row);
-    const loggedMeal = row.record.meals.find(({ item }) => parseMealItem(item).mealName === mealName);
-    return (
-      <RoomChildCard
-        addsRow
-        row={row}
-        badge={<AllergyBadge allergies={row.child?.allergies} />}
-        detail={loggedMeal && `Already logged: ${formatMeal(loggedMeal)}`}
-        control={
-          <Toggle
-            label={`Include ${row.name}`}
-            value={amount !== "leftOut"}
-            onChange={(isIncluded) => amounts.setChoice(row, isIncluded ? undefined : "leftOut")}
-          />
-        }
-      >
-        <RadioGroup
-          label={`Amount eaten by ${row.name}`}
-          options={MEAL_AMOUNT_OPTIONS}
-          value={amount}
-          onChange={(value) => amounts.setChoice(row, value)}
-        />
-      </RoomChildCard>
-    );
   }
 
   return (
@@ -91,7 +58,7 @@ export function RoomMealScreen({ route }: StackScreenProps<"RoomMeal">) {
         rows.length > 0 && (
           <RoundButton
             verb="Save"
-            childCount={rows.filter((row) => getAmount(row) !== "leftOut").length}
+            childCount={rows.filter((row) => getAmount(row) !== "excluded").length}
             emptyLabel="Include at least one child"
             isBusy={isFinished}
             onPress={submitForm}
@@ -111,7 +78,14 @@ export function RoomMealScreen({ route }: StackScreenProps<"RoomMeal">) {
           />
         }
       >
-        {renderChild}
+        {(row) => (
+          <MealChoiceCard
+            row={row}
+            mealName={mealName}
+            choice={getAmount(row)}
+            onChange={amounts.setChoice}
+          />
+        )}
       </RoomList>
       <DiscardGuard isActive={(isDirty || amounts.hasChoices) && !isFinished} />
     </Screen>

@@ -1,18 +1,13 @@
 import Sun from "lucide-react-native/icons/sun";
 import { DiscardGuard } from "../../components/office/DiscardGuard";
-import { RoomChildCard } from "../../components/room/RoomChildCard";
 import { RoomList } from "../../components/room/RoomList";
+import { SleeperCard, type SleeperState } from "../../components/sleep/SleeperCard";
 import { AppText } from "../../components/ui/AppText";
 import { Button } from "../../components/ui/Button";
 import { DoubleTapGuard } from "../../components/ui/DoubleTapGuard";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { RadioGroup, type Option } from "../../components/ui/RadioGroup";
 import { Screen } from "../../components/ui/Screen";
-import { useWorkspace } from "../../contexts/WorkspaceContext";
-import { formatNap } from "../../domain/book/entryText";
-import { SLEEP_POSITION_LABELS, SLEEP_POSITIONS, type SleepPosition } from "../../domain/sleep/sleepCheck";
 import type { Sleeper } from "../../domain/sleep/sleepers";
-import { formatTimeInZone } from "../../domain/time/timeText";
 import { useChildChoices } from "../../hooks/room/useChildChoices";
 import { useRoom } from "../../hooks/room/useRoom";
 import { useNapActions } from "../../hooks/sleep/useNapActions";
@@ -21,50 +16,27 @@ import { useSleepers } from "../../hooks/sleep/useSleepers";
 import { getLoadedData } from "../../stores/loadState";
 import type { StackScreenProps } from "../navigation/routeTypes";
 
-type Finding = SleepPosition | "awake";
-
-const FINDING_OPTIONS: Option<Finding>[] = [
-  ...SLEEP_POSITIONS.map((value) => ({ value, label: SLEEP_POSITION_LABELS[value] })),
-  { value: "awake", label: "Awake" },
-];
-
 export function SleepCheckScreen({ route }: StackScreenProps<"SleepCheck">) {
   const { classId } = route.params;
-  const { timezone } = useWorkspace().facility;
   const { className, isFinished, finishRound } = useRoom(classId);
   const { endNaps } = useNapActions();
   const recordSleepCheck = useSleepCheckRecorder(classId);
-  const findings = useChildChoices<Finding>();
+  const choices = useChildChoices<SleeperState>();
   const sleepersState = useSleepers(classId);
   const sleepers = getLoadedData(sleepersState) ?? [];
-  const getFinding = (sleeper: Sleeper) =>
-    findings.getChoice(sleeper) ?? sleeper.lastCheck?.position ?? "back";
+  const getSleeperState = (sleeper: Sleeper) =>
+    choices.getChoice(sleeper) ?? sleeper.lastCheck?.position ?? "back";
 
   function saveCheck(): void {
     const observations = sleepers.flatMap((sleeper) => {
-      const position = getFinding(sleeper);
+      const position = getSleeperState(sleeper);
       return position === "awake"
         ? []
         : [{ childId: sleeper.day.childId, childName: sleeper.name, position }];
     });
     if (observations.length > 0) recordSleepCheck(observations);
-    endNaps(sleepers.filter((sleeper) => getFinding(sleeper) === "awake"));
+    endNaps(sleepers.filter((sleeper) => getSleeperState(sleeper) === "awake"));
     finishRound();
-  }
-
-  function renderSleeper(sleeper: Sleeper) {
-    const { name, nap, lastCheck } = sleeper;
-    const checkText = lastCheck ? `Checked ${formatTimeInZone(lastCheck.at, timezone)}` : "Not checked yet";
-    return (
-      <RoomChildCard row={sleeper} detail={`${formatNap(nap)} · ${checkText}`}>
-        <RadioGroup
-          label={`Position of ${name}`}
-          options={FINDING_OPTIONS}
-          value={getFinding(sleeper)}
-          onChange={(finding) => findings.setChoice(sleeper, finding)}
-        />
-      </RoomChildCard>
-    );
   }
 
   return (
@@ -94,9 +66,11 @@ export function SleepCheckScreen({ route }: StackScreenProps<"SleepCheck">) {
           />
         }
       >
-        {renderSleeper}
+        {(sleeper) => (
+          <SleeperCard sleeper={sleeper} state={getSleeperState(sleeper)} onChange={choices.setChoice} />
+        )}
       </RoomList>
-      <DiscardGuard isActive={findings.hasChoices && !isFinished} />
+      <DiscardGuard isActive={choices.hasChoices && !isFinished} />
     </Screen>
   );
 }

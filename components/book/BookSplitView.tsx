@@ -55,7 +55,7 @@ export function BookSplitView({ list, rows, selectedChildId, onSelect }: BookSpl
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: "row" },
-  listPane: { width: "44%", maxWidth: LAYOUT.listPaneWidth, borderRightWidth: 1, borderColor: colors.border },
+  listPane: { width: "51%", maxWidth: LAYOUT.listPaneWidth, borderRightWidth: 1, borderColor: colors.border },
   filling: { flex: 1 },
   heading: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.medium },
   footer: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import type { Control, DefaultValues, FieldValues, Path } from "react-hook-form";
 import type * as v from "valibot";
 import type { EntryChange } from "../../domain/book/entryChange";
@@ -6,6 +6,7 @@ import type { EntryRow } from "../../domain/book/entryRows";
 import { useChangeBatch } from "../../hooks/book/useChangeBatch";
 import { useEntryChanges } from "../../hooks/book/useEntryChanges";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
 
@@ -42,6 +43,7 @@ export function ChangeSheet<TInput extends FieldValues, TOutput>(props: ChangeSh
     props;
   const { recordChange } = useEntryChanges();
   const recordBatch = useChangeBatch();
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const { form, control, submitForm, isDirty } = useSchemaForm({
     schema,
     defaultValues,
@@ -59,17 +61,23 @@ export function ChangeSheet<TInput extends FieldValues, TOutput>(props: ChangeSh
     onClose();
   }
 
+  const footer = isDiscarding ? (
+    <>
+      <Banner tone="warning" message="Discard your changes?" />
+      <Button label="Discard" variant="danger" onPress={onClose} />
+      <Button label="Keep editing" variant="secondary" onPress={() => setIsDiscarding(false)} />
+    </>
+  ) : (
+    <>
+      <Button label="Save" onPress={submitForm} />
+      {removal && <Button label="Remove" variant="secondary" onPress={() => removeRow(removal)} />}
+    </>
+  );
   return (
     <Sheet
       title={`${subject} for ${row.name}`}
-      onClose={onClose}
-      ignoresBackdrop={isDirty}
-      footer={
-        <>
-          <Button label="Save" onPress={submitForm} />
-          {removal && <Button label="Remove" variant="secondary" onPress={() => removeRow(removal)} />}
-        </>
-      }
+      footer={footer}
+      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
     >
       {children(control, submitForm)}
     </Sheet>

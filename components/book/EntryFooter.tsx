@@ -1,6 +1,8 @@
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Lock from "lucide-react-native/icons/lock";
 import Pencil from "lucide-react-native/icons/pencil";
+import { MESSAGES } from "../../constants/messages";
+import { useServices } from "../../contexts/ServicesContext";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { isReadByParent } from "../../domain/book/dailyEntry";
 import type { EntryRow } from "../../domain/book/entryRows";
@@ -16,6 +18,7 @@ import { DraftFooter } from "./DraftFooter";
 
 function DeliveryStatus({ row: { entry } }: { row: EntryRow }) {
   const { timezone } = useWorkspace().facility;
+  const { pushGateway } = useServices();
   const { sentAt, editedAt, parentReadAt } = entry;
   if (!sentAt) return <AppText variant="strong">Not sent</AppText>;
 
@@ -41,6 +44,7 @@ function DeliveryStatus({ row: { entry } }: { row: EntryRow }) {
       ) : (
         <AppText variant="caption" color="secondaryText">
           {parentReadAt ? `Read ${formatInstant(parentReadAt)}, before the edit` : "Not read yet"}
+          {!pushGateway && `. ${MESSAGES.pushNotSetUp}`}
         </AppText>
       )}
     </>

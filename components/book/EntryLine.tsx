@@ -1,7 +1,9 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { LAYOUT, SPACING } from "../../constants/theme";
 import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
 
@@ -31,6 +33,7 @@ export function EntryLine({ text, detail, isEditable, onEdit, control }: EntryLi
     <Row>
       <Touchable aria-label={`Change ${text}`} onPress={onEdit} style={[styles.line, styles.button]}>
         {content}
+        {!control && <Icon glyph={ChevronRight} size={16} color="secondaryText" />}
       </Touchable>
       {control}
     </Row>

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Controller } from "react-hook-form";
 import * as v from "valibot";
 import { mealSchema, type Meal } from "../../domain/book/entryRecord";
+import type { EntryRow } from "../../domain/book/entryRows";
 import { MEAL_AMOUNT_LABELS } from "../../domain/book/entryText";
 import { useEntryChanges } from "../../hooks/book/useEntryChanges";
 import { useRowFactory } from "../../hooks/book/useRowFactory";
@@ -19,6 +20,16 @@ import { SectionCard, type RecordCardProps } from "./SectionCard";
 
 const mealFormSchema = v.pick(mealSchema, ["item", "amount"]);
 
+/** The badge has a line of its own, because a list of allergies can be long. */
+function AllergyLine({ row: { child } }: { row: EntryRow }) {
+  if (!child?.allergies) return null;
+  return (
+    <Row>
+      <AllergyBadge allergies={child.allergies} />
+    </Row>
+  );
+}
+
 function MealSheet({ before, initial, ...sheetProps }: RowSheetProps<Meal>) {
   return (
     <ChangeSheet
@@ -32,9 +43,7 @@ function MealSheet({ before, initial, ...sheetProps }: RowSheetProps<Meal>) {
     >
       {(control, submitForm) => (
         <>
-          <Row>
-            <AllergyBadge allergies={sheetProps.row.child?.allergies} />
-          </Row>
+          <AllergyLine row={sheetProps.row} />
           <FormTextField
             control={control}
             name="item"
@@ -71,11 +80,11 @@ export function MealsCard({ row, record, isEditable }: RecordCardProps) {
     <SectionCard
       title="Meals"
       icon={Utensils}
-      accessory={<AllergyBadge allergies={row.child?.allergies} />}
-      addAction={{ label: "Add meal", onPress: () => setEdit({ before: null, initial: createMeal() }) }}
+      action={{ label: "Add meal", onPress: () => setEdit({ before: null, initial: createMeal() }) }}
       isEditable={isEditable}
       isEmpty={record.meals.length === 0}
     >
+      <AllergyLine row={row} />
       {record.meals.map((meal) => (
         <EntryLine
           key={meal.id}

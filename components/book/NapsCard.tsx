@@ -65,7 +65,7 @@ export function NapsCard({ row, record, isEditable }: RecordCardProps) {
     <SectionCard
       title="Sleep"
       icon={Moon}
-      addAction={{
+      action={{
         label: "Add nap",
         onPress: () => setEdit({ before: null, initial: createNap(row.day.classId) }),
       }}

@@ -93,5 +93,5 @@ export function ParentEntryCard({ row }: { row: EntryRow }) {
 
 const styles = StyleSheet.create({
   facts: { alignItems: "flex-start" },
-  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
 });

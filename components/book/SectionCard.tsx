@@ -22,7 +22,8 @@ interface SectionCardProps {
   title: string;
   icon: IconGlyph;
   accessory?: ReactNode;
-  addAction?: { label: string; onPress(): void };
+  /** A button that reads "+ Add" unless `text` and `icon` say otherwise. `label` is its accessible name. */
+  action?: { label: string; text?: string; icon?: IconGlyph; onPress(): void };
   isEditable: boolean;
   isEmpty: boolean;
   children?: ReactNode;
@@ -33,7 +34,7 @@ export function SectionCard({
   title,
   icon,
   accessory,
-  addAction,
+  action,
   isEditable,
   isEmpty,
   children,
@@ -46,14 +47,14 @@ export function SectionCard({
       accessory={
         <>
           {accessory}
-          {isEditable && addAction && (
+          {isEditable && action && (
             <Button
               variant="text"
-              icon={Plus}
-              label="Add"
-              aria-label={addAction.label}
-              onPress={addAction.onPress}
-              style={styles.addButton}
+              icon={action.icon ?? Plus}
+              label={action.text ?? "Add"}
+              aria-label={action.label}
+              onPress={action.onPress}
+              style={styles.actionButton}
             />
           )}
           {!isEditable && isEmpty && (
@@ -70,7 +71,7 @@ export function SectionCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_CARD_WIDTH, gap: 8 },
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_CARD_WIDTH, gap: 6, paddingVertical: 12 },
   // The button's touch target overlaps the card's padding, so that a title row is equally tall with or without it.
-  addButton: { marginVertical: -7, marginRight: -8 },
+  actionButton: { marginVertical: -7, marginRight: -8 },
 });

@@ -1,3 +1,4 @@
+import Pencil from "lucide-react-native/icons/pencil";
 import Thermometer from "lucide-react-native/icons/thermometer";
 import { useState } from "react";
 import * as v from "valibot";
@@ -8,26 +9,27 @@ import {
   formatTemperature,
   TEMPERATURE_SYMBOLS,
 } from "../../domain/book/temperature";
+import { AppText } from "../ui/AppText";
 import { FormTextField } from "../ui/FormTextField";
 import { ChangeSheet } from "./ChangeSheet";
-import { EntryLine } from "./EntryLine";
 import { SectionCard, type RecordCardProps } from "./SectionCard";
 
 export function TemperatureCard({ row, record: { temperature }, isEditable }: RecordCardProps) {
   const unit = useWorkspace().facility.temperatureUnit;
   const [edit, setEdit] = useState<{ before: number | null } | null>(null);
   const openSheet = () => setEdit({ before: temperature });
+  const text = temperature === null ? null : formatTemperature(temperature, unit);
+  const button =
+    text === null ? { label: "Add temperature" } : { label: `Change ${text}`, text, icon: Pencil };
   return (
     <SectionCard
       title="Temperature"
       icon={Thermometer}
-      addAction={temperature === null ? { label: "Add temperature", onPress: openSheet } : undefined}
+      action={{ ...button, onPress: openSheet }}
+      accessory={!isEditable && text !== null && <AppText variant="strong">{text}</AppText>}
       isEditable={isEditable}
       isEmpty={temperature === null}
     >
-      {temperature !== null && (
-        <EntryLine text={formatTemperature(temperature, unit)} isEditable={isEditable} onEdit={openSheet} />
-      )}
       {edit && (
         <ChangeSheet
           subject="Temperature"

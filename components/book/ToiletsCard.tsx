@@ -66,7 +66,7 @@ export function ToiletsCard({ row, record, isEditable }: RecordCardProps) {
     <SectionCard
       title="Toileting"
       icon={Baby}
-      addAction={{
+      action={{
         label: "Add toileting",
         onPress: () => setEdit({ before: null, initial: createToilet() }),
       }}

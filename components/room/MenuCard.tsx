@@ -2,6 +2,7 @@ import type { Control } from "react-hook-form";
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { MEAL_NAMES, type MealName } from "../../domain/room/roomMeal";
+import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import { FormTextField } from "../ui/FormTextField";
@@ -35,6 +36,9 @@ export function MenuCard({ control, mealName, recentMenus, onSelectMealName, onS
       />
       {recentMenus.length > 0 && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.recentMenus}>
+          <AppText variant="label" color="secondaryText">
+            Recent
+          </AppText>
           {recentMenus.map((menu) => (
             <Chip
               key={menu}
@@ -49,4 +53,4 @@ export function MenuCard({ control, mealName, recentMenus, onSelectMealName, onS
   );
 }
 
-const styles = StyleSheet.create({ recentMenus: { gap: SPACING.small } });
+const styles = StyleSheet.create({ recentMenus: { alignItems: "center", gap: SPACING.small } });

@@ -3,12 +3,11 @@ import Baby from "lucide-react-native/icons/baby";
 import Moon from "lucide-react-native/icons/moon";
 import Send from "lucide-react-native/icons/send";
 import Utensils from "lucide-react-native/icons/utensils";
-import { RADIUS, SPACING } from "../../constants/theme";
-import { createThemedStyles } from "../../hooks/useActiveTheme";
-import { AppText } from "../ui/AppText";
-import { Icon } from "../ui/Icon";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../constants/theme";
 import { Row } from "../ui/Stack";
-import { Touchable } from "../ui/Touchable";
+import { ActionTile } from "./ActionTile";
 
 const ACTIONS = [
   { routeName: "RoomMeal", label: "Meal", icon: Utensils },
@@ -17,36 +16,24 @@ const ACTIONS = [
   { routeName: "SendAll", label: "Send all", icon: Send },
 ] as const;
 
-export function RoomActions({ classId }: { classId: string }) {
-  const styles = useStyles();
+export const RoomActions = memo(function RoomActions({ classId }: { classId: string }) {
   const navigation = useNavigation();
   return (
     <Row wraps role="group" aria-label="Log for the whole room" style={styles.bar}>
       {ACTIONS.map(({ routeName, label, icon }) => (
-        <Touchable
+        <ActionTile
           key={routeName}
+          icon={icon}
+          label={label}
           onPress={() => navigation.navigate(routeName, { classId })}
           style={styles.action}
-        >
-          <Icon glyph={icon} />
-          <AppText variant="captionStrong" color="primary">
-            {label}
-          </AppText>
-        </Touchable>
+        />
       ))}
     </Row>
   );
-}
+});
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.medium, paddingBottom: SPACING.tiny },
-  action: {
-    flexGrow: 1,
-    minWidth: 60,
-    alignItems: "center",
-    gap: 2,
-    paddingVertical: SPACING.small,
-    borderRadius: RADIUS.button,
-    backgroundColor: colors.primaryTint,
-  },
-}));
+  action: { flexGrow: 1, flexBasis: 0, paddingVertical: SPACING.small },
+});

@@ -4,7 +4,7 @@ import { findOpenNap } from "../../domain/book/entryRecord";
 import type { EntryRow } from "../../domain/book/entryRows";
 import { useNapActions } from "../../hooks/sleep/useNapActions";
 import { useTapLock } from "../../hooks/useTapLock";
-import { Button } from "../ui/Button";
+import { ActionTile } from "../room/ActionTile";
 
 /** A double tap must not read as waking and falling asleep again. */
 const TAP_LOCK_MS = 1_000;
@@ -23,8 +23,7 @@ export function NapButton({ row }: { row: EntryRow }) {
   }
 
   return (
-    <Button
-      variant="secondary"
+    <ActionTile
       icon={isAsleep ? Sun : Moon}
       label={label}
       aria-label={`${label} for ${row.name}`}

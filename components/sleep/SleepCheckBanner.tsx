@@ -1,5 +1,6 @@
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import Moon from "lucide-react-native/icons/moon";
+import { StyleSheet } from "react-native";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { ClassRoom } from "../../domain/office/classRoom";
 import { getNextCheckTime } from "../../domain/sleep/sleepers";
@@ -44,8 +45,14 @@ function DueCheckBanner({
     formatTimeInZone(dueAt, timezone),
   );
   return (
-    <Banner isInset tone={tone} icon={icon} message={`${text} · ${sleepers.length} asleep`}>
-      <Button variant={variant} label="Check" aria-label="Check sleepers" onPress={onPress} />
+    <Banner isInset tone={tone} icon={icon} message={`${text} · ${sleepers.length}\u00A0asleep`}>
+      <Button
+        variant={variant}
+        label="Check"
+        aria-label="Check sleepers"
+        style={variant === "danger" && styles.solidButton}
+        onPress={onPress}
+      />
     </Banner>
   );
 }
@@ -55,3 +62,5 @@ export function SleepCheckBanner(props: SleepCheckBannerProps) {
   const intervalMinutes = props.classRoom.sleepCheckMinutes;
   return intervalMinutes === null ? null : <DueCheckBanner {...props} intervalMinutes={intervalMinutes} />;
 }
+
+const styles = StyleSheet.create({ solidButton: { marginVertical: 6, marginRight: -6 } });

@@ -20,7 +20,7 @@ export interface EntryRow extends MergedRecord {
   unsyncedItems: QueueItem<EntryAction>[];
 }
 
-interface EntrySources {
+export interface EntrySources {
   userId: string;
   isLocked: boolean;
   storedEntries: readonly DailyEntry[];
@@ -28,13 +28,22 @@ interface EntrySources {
   queueItems: readonly QueueItem<EntryAction>[];
 }
 
+/** Narrows a class's `sources` to the child and date of `day`. */
+export function selectChildSources(day: AttendanceDay, sources: EntrySources): EntrySources {
+  return {
+    ...sources,
+    storedEntries: sources.storedEntries.filter(({ id }) => id === day.id),
+    storedAdditions: sources.storedAdditions.filter(({ childId }) => childId === day.childId),
+    queueItems: sources.queueItems.filter(({ action }) => action.documentId === day.id),
+  };
+}
+
 /** A queued action is drawn until a snapshot holds its id, either in the entry or as a late addition. */
-export function buildEntryRow({ name, child, day }: AttendanceRow, sources: EntrySources): EntryRow {
-  const { userId, isLocked, storedEntries, storedAdditions } = sources;
-  const items = sources.queueItems.filter(({ action }) => action.documentId === day.id);
-  const additions = storedAdditions.filter(({ childId }) => childId === day.childId);
-  let entry = storedEntries.find(({ id }) => id === day.id) ?? createDailyEntry(day, userId);
-  for (const { action } of items) {
+export function buildEntryRow({ name, child, day }: AttendanceRow, childSources: EntrySources): EntryRow {
+  const { userId, isLocked, storedEntries, storedAdditions, queueItems } = childSources;
+  const additions = [...storedAdditions];
+  let entry = storedEntries[0] ?? createDailyEntry(day, userId);
+  for (const { action } of queueItems) {
     if (additions.some(({ id }) => id === action.id)) continue;
     const outcome = applyEntryAction(entry, action, isLocked);
     if (outcome.status === "accepted") entry = outcome.value;
@@ -46,7 +55,7 @@ export function buildEntryRow({ name, child, day }: AttendanceRow, sources: Entr
     day,
     entry,
     isLocked,
-    unsyncedItems: items.filter(isUnsynced),
+    unsyncedItems: queueItems.filter(isUnsynced),
     ...mergeLateAdditions(entry, additions),
   };
 }

@@ -12,16 +12,21 @@ export interface Sleeper extends EntryRow {
   lastSeenAt: Date;
 }
 
-/** Children with a nap in progress, in their entry or as a late addition. A missed arrival stamp excludes nobody. */
+/** The nap of a child who is asleep here now, in their entry or as a late addition. It needs no arrival stamp. */
+export function findCurrentNap({ day, record, isLocked }: EntryRow): Nap | undefined {
+  const isAway = day.status === "departed" || day.status === "absent";
+  return isLocked || isAway ? undefined : findOpenNap(record);
+}
+
 export function listSleepers(
   rows: readonly EntryRow[],
   checks: readonly SleepCheck[],
   timezone: string,
 ): Sleeper[] {
   return rows.flatMap((row) => {
-    const { childId, date, status } = row.day;
-    const nap = findOpenNap(row.record);
-    if (!nap || status === "departed" || status === "absent") return [];
+    const { childId, date } = row.day;
+    const nap = findCurrentNap(row);
+    if (!nap) return [];
     const start = getInstantInZone(date, nap.start, timezone);
     const lastCheck = listChildChecks(checks, childId, start).at(-1) ?? null;
     return [{ ...row, nap, lastCheck, lastSeenAt: lastCheck?.at ?? start }];

@@ -7,11 +7,13 @@ import { useToday } from "../useNow";
 
 const LOAD_TIMEOUT_MS = 1_500;
 
+const NEVER_SYNCED = new Date(0);
+
 const NO_DOCUMENTS: LoadState<never[]> = {
   status: "ready",
   data: [],
   isLive: false,
-  syncedAt: new Date(0),
+  syncedAt: NEVER_SYNCED,
   malformedIds: [],
 };
 
@@ -29,4 +31,9 @@ export function useDayDocuments<TDocument extends StoredDocument>(
   const isUnreachable =
     state.status === "failed" ? state.reason === "offline" : state.status === "loading" && hasTimedOut;
   return isToday && isUnreachable ? NO_DOCUMENTS : state;
+}
+
+/** True when `state` rests on a source that `useDayDocuments` could not reach and has read as empty. */
+export function hasUnreachedSource(state: LoadState<unknown>): boolean {
+  return state.status === "ready" && state.syncedAt === NEVER_SYNCED;
 }

@@ -1,12 +1,13 @@
 import { useMemo } from "react";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
-import { buildEntryRow, type EntryRow } from "../../domain/book/entryRows";
+import type { EntryRow } from "../../domain/book/entryRows";
 import type { LocalDate } from "../../domain/schemas";
 import { getDailyEntriesSource, getLateAdditionsSource } from "../../lib/book/sources";
 import { combineLoadStates, type LoadState } from "../../stores/loadState";
 import { useAttendanceRows } from "../attendance/useAttendanceRows";
 import { useToday } from "../useNow";
 import { useQueueItems } from "../useQueue";
+import { getCachedEntryRow } from "./getCachedEntryRow";
 import { useDayDocuments } from "./useDayDocuments";
 
 /** A class's children on `date` with their daily entries, queued changes and late additions included. */
@@ -31,7 +32,7 @@ export function useEntryRows(classId: string, date: LocalDate): LoadState<EntryR
       }),
     );
     return combineLoadStates(attendanceState, sourcesState, (rows, sources) =>
-      rows.map((row) => buildEntryRow(row, sources)),
+      rows.map((row) => getCachedEntryRow(row, sources)),
     );
   }, [userId, isLocked, attendanceState, entriesState, additionsState, queueItems]);
 }

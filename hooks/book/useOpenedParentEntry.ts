@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useLayoutEffect } from "react";
 import { useSession } from "../../contexts/SessionContext";
 import type { EntryRow } from "../../domain/book/entryRows";
 import { getLoadedData } from "../../stores/loadState";
@@ -26,7 +26,7 @@ export function useOpenedParentEntry({ name, day }: EntryRow) {
     );
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isOpen) markRead();
   }, [isOpen, day.id, markRead]);
 

@@ -66,7 +66,7 @@ test("taps: sleep check", async ({ facility, openDevice }) => {
   const device = await openDevice();
   const room = await openRoom(device, facility);
   const checkBanner = device.page.getByRole("button", { name: "Check sleepers" }).locator("..");
-  await expect(checkBanner).toContainText(/Sleep check .* late · 12 asleep/);
+  await expect(checkBanner).toContainText(/Sleep check .* late · 12\sasleep/);
   const getTapCount = await device.startTapCount();
 
   await device.getButton("Check sleepers").click();
