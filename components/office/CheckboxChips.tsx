@@ -31,10 +31,12 @@ export function CheckboxChips<TValue>({ label, options, values, onChange }: Chec
           label={option.label}
           isSelected={values.includes(option.value)}
           onPress={() => toggleValue(option.value)}
+          style={styles.chip}
         />
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: 6 } });
+// Seven 44 px weekday chips fit one row of a card on a 390 px phone.
+const styles = StyleSheet.create({ group: { gap: 3 }, chip: { paddingHorizontal: 8 } });

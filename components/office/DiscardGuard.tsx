@@ -3,7 +3,7 @@ import { useState } from "react";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 
 /** While `isActive`, asks before the screen closes by its Back button, a swipe or Android's back key. */
-export function DiscardGuard({ isActive }: { isActive: boolean }) {
+export function DiscardGuard({ isActive, onDiscard }: { isActive: boolean; onDiscard?(): void }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
@@ -15,7 +15,10 @@ export function DiscardGuard({ isActive }: { isActive: boolean }) {
       message="They have not been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );

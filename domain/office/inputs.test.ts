@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { childNameSchema, getNameKey, phoneSchema } from "./inputs";
+import { allergiesSchema, childNameSchema, getNameKey, phoneSchema } from "./inputs";
 import { filterBySearch } from "./search";
 
 test.each([
@@ -49,4 +49,12 @@ test.each([
   [".*", []],
 ])("searching for %j finds %j", (query, expected) => {
   expect(filterBySearch(["Zoë Brandt", "Ben Ito"], query, (name) => name)).toEqual(expected);
+});
+
+test.each([
+  ["None", ""],
+  ["n/a", ""],
+  ["No nuts", "No nuts"],
+])("the allergies %j are stored as %j", (text, expected) => {
+  expect(v.parse(allergiesSchema, text)).toBe(expected);
 });

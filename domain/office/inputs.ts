@@ -63,4 +63,12 @@ export const phoneSchema = v.pipe(
 export const childNameSchema = defineName("Enter the child’s name.");
 export const guardianNameSchema = defineName("Enter the guardian’s name.");
 export const classNameSchema = defineName("Enter the class’s name.", OFFICE_LIMITS.classNameLength);
-export const allergiesSchema = defineText(OFFICE_LIMITS.allergiesLength);
+
+/** Answers such as "None" or "n/a", which would otherwise put an allergy warning on the child's tile. */
+export const NO_ALLERGY_PATTERN =
+  /^([-–—]*|0|n|no|false|nil|null|#?n\/?a|nk[df]?a|(none|no)( known| reported)?( allerg(y|ies))?)\.?$/i;
+
+export const allergiesSchema = v.pipe(
+  defineText(OFFICE_LIMITS.allergiesLength),
+  v.transform((text) => (NO_ALLERGY_PATTERN.test(text) ? "" : text)),
+);

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import type { Control } from "react-hook-form";
-import { useUploadQueue } from "../../contexts/UploadQueueContext";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { buildNewChildValues, pickChangedValues } from "../../domain/office/childForm";
 import { childInputSchema, type ChildFormValues, type ChildInput } from "../../domain/office/childInput";
 import { addChildOperation, updateChildOperation } from "../../domain/office/operations";
 import { useSchemaForm } from "../useSchemaForm";
+import { useChildPhotoUploads } from "./useChildPhotoUploads";
 import { useOperation } from "./useOperation";
 
 export type ChildFormControl = Control<ChildFormValues, unknown, ChildInput>;
@@ -13,7 +13,6 @@ export type ChildFormControl = Control<ChildFormValues, unknown, ChildInput>;
 /** `storedValues` follows the server, and is null for a new child. */
 export function useChildForm(childId: string, storedValues: ChildFormValues | null, onSaved: () => void) {
   const { facility, classes } = useWorkspace();
-  const uploadQueue = useUploadQueue();
   const addChild = useOperation(addChildOperation);
   const updateChild = useOperation(updateChildOperation);
   const [initialValues, setInitialValues] = useState(storedValues);
@@ -23,21 +22,20 @@ export function useChildForm(childId: string, storedValues: ChildFormValues | nu
     schema: childInputSchema,
     defaultValues: initialValues ?? buildNewChildValues(onlyClass?.id ?? "", facility.openWeekdays),
     async onSubmit(input): Promise<void> {
-      if (initialValues) await saveChanges(initialValues, input);
-      else await addChild({ childId, ...input }, `${input.name} added`);
+      if (initialValues) {
+        const changes = pickChangedValues(initialValues, schemaForm.form.getValues());
+        await updateChild({ childId, ...changes }, `${input.name} saved`);
+      } else {
+        await addChild({ childId, ...input }, `${input.name} added`);
+      }
+      deleteUnusedPhotos(input.photoPath, initialValues?.photoPath);
       onSaved();
     },
   });
 
-  async function saveChanges(
-    previousValues: ChildFormValues,
-    { name, photoPath }: ChildInput,
-  ): Promise<void> {
-    const changes = pickChangedValues(previousValues, schemaForm.form.getValues());
-    await updateChild({ childId, ...changes }, `${name} saved`);
-    if (previousValues.photoPath && previousValues.photoPath !== photoPath)
-      uploadQueue.deleteStoredFile(previousValues.photoPath);
-  }
+  const { uploadBlocker, deleteUnusedPhotos } = useChildPhotoUploads(childId, (path) =>
+    schemaForm.form.setValue("photoPath", path, { shouldDirty: true }),
+  );
 
   function loadStoredValues(): void {
     setInitialValues(storedValues);
@@ -45,5 +43,12 @@ export function useChildForm(childId: string, storedValues: ChildFormValues | nu
   }
 
   const remoteChanges = initialValues && storedValues ? pickChangedValues(initialValues, storedValues) : {};
-  return { ...schemaForm, isNew: initialValues === null, remoteChanges, loadStoredValues };
+  return {
+    ...schemaForm,
+    isNew: initialValues === null,
+    uploadBlocker,
+    remoteChanges,
+    loadStoredValues,
+    discardPhotos: () => deleteUnusedPhotos(storedValues?.photoPath ?? null),
+  };
 }

@@ -28,8 +28,8 @@ function storeArrival(childId) {
   return office.mergeDocument(`attendance/${childId}_${office.today}`, fields);
 }
 
-async function storeYesterday(childId) {
-  const day = buildAttendanceDay({ childId, date: addDays(office.today, -1) });
+async function storeDay(childId, dayOffset) {
+  const day = buildAttendanceDay({ childId, date: addDays(office.today, dayOffset) });
   await office.mergeDocument(`attendance/${day.id}`, day);
   return day;
 }
@@ -62,6 +62,12 @@ test.each([
   expect((await office.readDocument(path)).classId).toBe("wrens");
 });
 
+test("a move rewrites the class of a later day that already exists", async () => {
+  const { date } = await storeDay("amara", 1);
+  await moveToWrens("amara");
+  expect((await office.readDay("amara", date)).classId).toBe("wrens");
+});
+
 test("a move updates the classes on the child's guardian", async () => {
   await moveToWrens("ben");
   expect(await office.readGuardian("bo")).toMatchObject({
@@ -79,7 +85,7 @@ test.each([
   ["a move", moveToWrens],
   ["a withdrawal", withdrawChild],
 ])("%s leaves yesterday's register as it was", async (_, changeChild) => {
-  const day = await storeYesterday("amara");
+  const day = await storeDay("amara", -1);
   await changeChild("amara");
   expect(await office.readDay("amara", day.date)).toEqual(day);
 });

@@ -1,4 +1,5 @@
 import { FieldValue, getFirestore, type Transaction } from "firebase-admin/firestore";
+import type { CollectionName } from "../../../domain/collections";
 import { classRoomSchema, type ClassRoom } from "../../../domain/office/classRoom";
 import { getNameKey, OFFICE_LIMITS } from "../../../domain/office/inputs";
 import type {
@@ -17,13 +18,9 @@ async function readClasses(transaction: Transaction, facilityId: string): Promis
 }
 
 /** Returns `classIds` in class order, without duplicates and without ids that name no class. */
-export async function resolveClassIds(
-  transaction: Transaction,
-  facilityId: string,
-  classIds: string[],
-): Promise<string[]> {
-  const classes = await readClasses(transaction, facilityId);
-  return classes.map(({ id }) => id).filter((id) => classIds.includes(id));
+export async function resolveClassIds(facilityId: string, classIds: string[]): Promise<string[]> {
+  const snapshot = await getCollection(facilityId, "classes").orderBy("sortOrder").select().get();
+  return snapshot.docs.map(({ id }) => id).filter((id) => classIds.includes(id));
 }
 
 export async function saveClass(
@@ -61,15 +58,16 @@ export async function deleteClass(
   { classId }: InputOf<typeof deleteClassOperation>,
   { facilityId }: OperationContext,
 ): Promise<void> {
+  const queryClassRecord = (collectionName: CollectionName) =>
+    getCollection(facilityId, collectionName).where("classId", "==", classId).limit(1);
+  const hasRegisters = !(await queryClassRecord("attendance").get()).empty;
+  const assignedStaff = await getCollection(facilityId, "staff")
+    .where("classIds", "array-contains", classId)
+    .get();
+
   await getFirestore().runTransaction(async (transaction) => {
-    for (const collectionName of ["children", "attendance"] as const) {
-      const references = getCollection(facilityId, collectionName).where("classId", "==", classId).limit(1);
-      if (!(await transaction.get(references)).empty)
-        throw createRefusal("This class has children or past registers, so it stays. You can rename it.");
-    }
-    const assignedStaff = await transaction.get(
-      getCollection(facilityId, "staff").where("classIds", "array-contains", classId),
-    );
+    if (hasRegisters || !(await transaction.get(queryClassRecord("children"))).empty)
+      throw createRefusal("This class has children or past registers, so it stays. You can rename it.");
     for (const { ref } of assignedStaff.docs)
       transaction.update(ref, { classIds: FieldValue.arrayRemove(classId) });
     transaction.delete(getCollection(facilityId, "classes").doc(classId));

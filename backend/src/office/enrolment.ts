@@ -40,11 +40,11 @@ export async function withdrawChild(
 }
 
 export function reenrolChild(
-  { childId, classId }: InputOf<typeof reenrolChildOperation>,
+  { childId }: InputOf<typeof reenrolChildOperation>,
   context: OperationContext,
 ): Promise<void> {
   return updateChildren(context, [childId], (child) =>
-    child.active ? {} : { active: true, leaveDate: null, classId },
+    child.active ? {} : { active: true, leaveDate: null },
   );
 }
 

@@ -20,6 +20,7 @@ export async function issueAccount(
   const staff = getCollection(facilityId, "staff");
   const id = deriveUid(facilityId, "staff", requestId);
   const digest = await createPasswordDigest(password);
+  const classIds = await resolveClassIds(facilityId, profile.classIds);
   const isHeldByGuardian = await isGuardianLogin(facilityId, profile.loginId);
 
   const issuedUser = await getFirestore().runTransaction(async (transaction) => {
@@ -34,7 +35,7 @@ export async function issueAccount(
       ...profile,
       id,
       facilityId,
-      classIds: await resolveClassIds(transaction, facilityId, profile.classIds),
+      classIds,
       active: true,
       mustChangePassword: true,
       pushToken: null,

@@ -1,37 +1,42 @@
 import { isDeepStrictEqual } from "node:util";
 import * as v from "valibot";
 import { attendanceDaySchema, createAttendanceDay } from "../../../domain/attendance/attendanceDay";
-import type { CollectionName } from "../../../domain/collections";
+import { getChildDayId, type CollectionName } from "../../../domain/collections";
 import { isChildEnrolled, type Child } from "../../../domain/office/child";
 import { reconcileAttendanceDay, type HistoryStamp } from "../../../domain/office/reconcileAttendanceDay";
 import type { Schema } from "../../../domain/schemas";
-import { getCollection, parseDocuments } from "../firestore";
+import { getCollection } from "../firestore";
 import type { ChildRevision, PlannedWrite } from "./rosterChanges";
-import { splitIntoChunks, type RosterTransaction } from "./rosterTransaction";
-
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IN_FILTER_VALUES = 30;
+import { readDocumentsById, type RosterTransaction } from "./rosterTransaction";
 
 /** Rules grant access to these by `classId`, so they follow a child to a new class. */
 const BOOK_COLLECTIONS = ["parentEntries", "dailyEntries", "lateAdditions"] as const;
 
 const childRecordSchema = v.object({ id: v.string(), childId: v.string() });
 
-/** Reads the records of `children` that are dated today or later. */
+/**
+ * Reads the records of `children` that are dated today or later. The transaction reads by id only, so that it locks
+ * no range in which classrooms are writing.
+ */
 async function readCurrentRecords<TRecord>(
-  { transaction, facility, today }: RosterTransaction,
+  scope: RosterTransaction,
   collectionName: CollectionName,
   schema: Schema<TRecord>,
   children: Child[],
 ): Promise<TRecord[]> {
-  const currentRecords = getCollection(facility.id, collectionName).where("date", ">=", today);
-  const childIds = children.map(({ id }) => id);
-  const snapshots = await Promise.all(
-    splitIntoChunks(childIds, MAX_IN_FILTER_VALUES).map((chunk) =>
-      transaction.get(currentRecords.where("childId", "in", chunk)),
-    ),
-  );
-  return snapshots.flatMap((snapshot) => parseDocuments(schema, snapshot));
+  if (children.length === 0) return [];
+  const { facility, today } = scope;
+  const hasRandomIds = collectionName === "lateAdditions";
+  const todayIds = hasRandomIds ? [] : children.map(({ id }) => getChildDayId(id, today));
+  // Later records are few: they exist only after a time zone change or a device clock error.
+  const snapshot = await getCollection(facility.id, collectionName)
+    .where("date", hasRandomIds ? ">=" : ">", today)
+    .select("childId")
+    .get();
+  const childIds = new Set(children.map(({ id }) => id));
+  const otherIds = snapshot.docs.filter((record) => childIds.has(record.get("childId"))).map(({ id }) => id);
+  const recordsById = await readDocumentsById(scope, collectionName, schema, [...todayIds, ...otherIds]);
+  return [...recordsById.values()];
 }
 
 export async function planAttendanceWrites(

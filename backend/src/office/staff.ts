@@ -1,4 +1,4 @@
-import { getFirestore, type DocumentSnapshot, type Transaction } from "firebase-admin/firestore";
+import { getFirestore, type DocumentSnapshot } from "firebase-admin/firestore";
 import type {
   InputOf,
   resetPasswordOperation,
@@ -19,31 +19,39 @@ function requireStaffUser(snapshot: DocumentSnapshot): StaffUser {
   return staffUser;
 }
 
-/**
- * Reads every admin in `transaction`, so that two admins who remove each other conflict. An admin who still has an
- * issued password does not count, because that password may be lost.
- */
-async function assertNotLastAdmin(transaction: Transaction, staffUser: StaffUser): Promise<void> {
-  if (staffUser.role !== "admin" || !staffUser.active) return;
-  const adminQuery = getCollection(staffUser.facilityId, "staff").where("role", "==", "admin");
-  const admins = parseDocuments(staffUserSchema, await transaction.get(adminQuery));
-  if (admins.some((admin) => admin.id !== staffUser.id && admin.active && !admin.mustChangePassword)) return;
-  throw createRefusal(
-    `${staffUser.displayName} is the last admin. Another admin must have signed in before this can change.`,
-    "role",
+/** An admin who still has an issued password does not count as a replacement, because that password may be lost. */
+function isLastAdmin(staffUser: StaffUser, activeAdmins: StaffUser[]): boolean {
+  return (
+    activeAdmins.some(({ id }) => id === staffUser.id) &&
+    activeAdmins.every(({ id, mustChangePassword }) => id === staffUser.id || mustChangePassword)
   );
 }
 
+/** The transaction reads every admin, so two admins who remove each other at once conflict. */
+function saveStaffFields(facilityId: string, staffId: string, fields: Partial<StaffUser>): Promise<void> {
+  const staff = getCollection(facilityId, "staff");
+  const adminQuery = staff.where("role", "==", "admin").where("active", "==", true);
+  return getFirestore().runTransaction(async (transaction) => {
+    const activeAdmins = parseDocuments(staffUserSchema, await transaction.get(adminQuery));
+    const staffUser = requireStaffUser(await transaction.get(staff.doc(staffId)));
+    const removesAdminAccess = fields.role === "staff" || fields.active === false;
+    if (removesAdminAccess && isLastAdmin(staffUser, activeAdmins)) {
+      throw createRefusal(
+        `${staffUser.displayName} is the last admin. Another admin must have signed in before this can change.`,
+        "role",
+      );
+    }
+    transaction.update(staff.doc(staffId), fields);
+  });
+}
+
 export async function updateStaff(
-  { staffId, displayName, role, classIds }: InputOf<typeof updateStaffOperation>,
+  { staffId, classIds, ...profile }: InputOf<typeof updateStaffOperation>,
   { facilityId }: OperationContext,
 ): Promise<void> {
-  const reference = getCollection(facilityId, "staff").doc(staffId);
-  await getFirestore().runTransaction(async (transaction) => {
-    const staffUser = requireStaffUser(await transaction.get(reference));
-    if (role !== "admin") await assertNotLastAdmin(transaction, staffUser);
-    const resolvedClassIds = await resolveClassIds(transaction, facilityId, classIds);
-    transaction.update(reference, { displayName, role, classIds: resolvedClassIds });
+  await saveStaffFields(facilityId, staffId, {
+    ...profile,
+    classIds: await resolveClassIds(facilityId, classIds),
   });
 }
 
@@ -51,12 +59,7 @@ export async function setStaffActive(
   { staffId, active }: InputOf<typeof setStaffActiveOperation>,
   { facilityId }: OperationContext,
 ): Promise<void> {
-  const reference = getCollection(facilityId, "staff").doc(staffId);
-  await getFirestore().runTransaction(async (transaction) => {
-    const staffUser = requireStaffUser(await transaction.get(reference));
-    if (!active) await assertNotLastAdmin(transaction, staffUser);
-    transaction.update(reference, { active, pushToken: active ? staffUser.pushToken : null });
-  });
+  await saveStaffFields(facilityId, staffId, active ? { active } : { active, pushToken: null });
   await setAuthAccountEnabled(staffId, active);
 }
 

@@ -1,6 +1,5 @@
 import Info from "lucide-react-native/icons/info";
 import { useEffect, useState } from "react";
-import { useUploadBlocker } from "../../../hooks/media/useUploads";
 import { useChildForm } from "../../../hooks/office/useChildForm";
 import { useClassNames } from "../../../hooks/office/useClassNames";
 import type { StoredChild } from "../../../hooks/office/useStoredChild";
@@ -25,7 +24,7 @@ export function ChildEditor({ childId, stored, onClose }: ChildEditorProps) {
   const [isFinished, setIsFinished] = useState(false);
   const finishEditing = () => setIsFinished(true);
   const childForm = useChildForm(childId, stored?.values ?? null, finishEditing);
-  const uploadBlocker = useUploadBlocker({ collection: "children", id: childId });
+  const { uploadBlocker } = childForm;
   const hasUnsavedChanges = childForm.isDirty || uploadBlocker !== null;
   const invalidFieldNames = formatFieldNames(childForm.form.formState.errors);
   const changedFieldNames = formatFieldNames(childForm.remoteChanges);
@@ -70,7 +69,7 @@ export function ChildEditor({ childId, stored, onClose }: ChildEditorProps) {
           />
         </Banner>
       )}
-      <DiscardGuard isActive={hasUnsavedChanges && !isFinished} />
+      <DiscardGuard isActive={hasUnsavedChanges && !isFinished} onDiscard={childForm.discardPhotos} />
     </Screen>
   );
 }
