@@ -108,6 +108,22 @@ test("a listener stops once it has been idle", async () => {
   expect(stopListener).toHaveBeenCalledTimes(1);
 });
 
+test("an idle listener that was denied is replaced for the next subscriber", async () => {
+  const { cache, observer, unsubscribe, watchSource } = await openCache();
+  unsubscribe();
+  observer.onError({ code: "permission-denied" });
+  cache.subscribeToSource(source);
+  expect(watchSource).toHaveBeenCalledTimes(2);
+});
+
+test("a listener that is released while it connects still delivers its result", async () => {
+  const { observer, unsubscribe, getState } = await openCache();
+  await observer.onDisconnect();
+  unsubscribe();
+  observer.onResult({ documents: [day], malformedIds: [] });
+  expect(getState().data).toEqual([day]);
+});
+
 test("full storage is reported while live data is still served", async () => {
   storage = createMemoryStorage(0);
   const { cache, observer, getState } = await openCache();

@@ -115,6 +115,8 @@ export function createDataCache(storage: CacheStorage, clock: Clock, watchSource
 
       onError(error) {
         if (isPermissionError(error)) trackWrite(storage.removeResult(source));
+        // The next subscriber may have access again, and must not inherit this error.
+        if (subscription.subscriberCount === 0) return closeSubscription(subscription);
         setSourceState(source, { status: "failed", reason: "error", message: describeError(error), retry });
       },
     });
@@ -141,7 +143,8 @@ export function createDataCache(storage: CacheStorage, clock: Clock, watchSource
     subscription.subscriberCount -= 1;
     if (subscription.subscriberCount > 0 || subscriptionsByKey.get(subscription.source.key) !== subscription)
       return;
-    if (getSourceState(subscription.source).status === "failed") return closeSubscription(subscription);
+    const state = getSourceState(subscription.source);
+    if (state.status === "failed" && state.reason === "error") return closeSubscription(subscription);
     subscription.idleTimer = setTimeout(() => closeSubscription(subscription), IDLE_TIMEOUT_MS);
   }
 

@@ -13,6 +13,7 @@ import { createConnectionStore, selectIsOnline } from "./connectionStore";
 import { createDataCache } from "./dataCache";
 import { startQueueRunner } from "./queueRunner";
 import { createQueueStorage } from "./queueStorage";
+import { startReconnectTimer } from "./reconnectTimer";
 
 /** Longer than the SDK takes to notice a dead stream, so a device still online by then has had the snapshot. */
 const COMMITTED_RETENTION_MS = 90_000;
@@ -41,6 +42,8 @@ export async function openUserSession(
   const runner = startQueueRunner(queue, clock, async (action) => {
     const attempt = await replayAction(client, action);
     connection.setState({ hasReplayFailed: attempt.status === "retry" && attempt.isNetworkFailure });
+    // If the device's clock has jumped ahead, every later action would be denied as well.
+    if (attempt.status === "refused" && attempt.refusal.type === "denied") void clock.synchronize();
     return attempt;
   });
 
@@ -53,6 +56,8 @@ export async function openUserSession(
       void clock.synchronize();
     }
   });
+
+  const stopReconnectTimer = startReconnectTimer(connection, () => void restartListeners(firebase));
 
   const stopStreamWatch = watchSource(client, getStaffUserSource(identity.uid), {
     onResult: () => connection.setState({ isListening: true }),
@@ -85,6 +90,7 @@ export async function openUserSession(
       clearInterval(cleanupTimer);
       stopNetworkWatch();
       stopStreamWatch();
+      stopReconnectTimer();
       stopConnectionWatch();
       runner.stop();
       cache.close();
