@@ -1,0 +1,76 @@
+import { getFirestore } from "firebase-admin/firestore";
+import { signOut } from "firebase/auth";
+import { getCollection } from "../../backend/src/firestore";
+import type { Random } from "../../dev/seed/random";
+import { updateStaffOperation } from "../../domain/office/operations";
+import { getDateInZone, MINUTE_MS } from "../../domain/time/zonedTime";
+import { callOperation } from "../../lib/firebase/callOperation";
+import type { DeviceConditions } from "./appProcess";
+import type { SoakDevice } from "./soakDevice";
+import type { SoakWorld } from "./soakWorld";
+
+/** On both sides of the 5 minutes that the rules allow a device to be ahead. */
+const CLOCK_SKEW_MINUTES = [-180, -10, 3, 20];
+
+interface FaultContext {
+  world: SoakWorld;
+  device: SoakDevice;
+  random: Random;
+  /** Runs `recover` after a seeded number of steps. */
+  scheduleRecovery(recover: () => void): void;
+}
+
+function defineNetworkFault(network: DeviceConditions["network"]) {
+  return ({ device, scheduleRecovery }: FaultContext) => {
+    device.setConditions({ network });
+    scheduleRecovery(() => device.setConditions({ network: "healthy" }));
+  };
+}
+
+/**
+ * Writes what the office's callable writes. The callable queries inside a transaction, which in the emulator locks
+ * whole collections, and so starves under the devices' constant writes.
+ */
+async function moveChild({ world: { facility, children, classIds }, random }: FaultContext) {
+  const childId = random.pickItem(children).id;
+  const classId = random.pickItem(classIds);
+  const today = getDateInZone(new Date(), facility.timezone);
+  const batch = getFirestore()
+    .batch()
+    .update(getCollection(facility.id, "children").doc(childId), { classId });
+  for (const collectionName of ["attendance", "dailyEntries", "lateAdditions"] as const) {
+    const query = getCollection(facility.id, collectionName)
+      .where("childId", "==", childId)
+      .where("date", ">=", today);
+    for (const document of (await query.get()).docs) batch.update(document.ref, { classId });
+  }
+  await batch.commit();
+}
+
+/** Faults are injected in this order, round after round, so that even a short run has each of them. */
+export const FAULTS: Record<string, (context: FaultContext) => unknown> = {
+  "dropped connection": defineNetworkFault("dropped"),
+  restart: ({ device }) => device.restartApp(),
+  "hung connection": defineNetworkFault("hung"),
+  // The Auth SDK signs out like this when the server rejects its refresh token.
+  "expired sign-in": ({ device }) => device.getSession() && signOut(device.getApp().firebase.auth),
+  "no network": defineNetworkFault("offline"),
+  "change of user": ({ device }) => device.changeUser(),
+
+  "wrong clock": ({ device, random, scheduleRecovery }) => {
+    device.setConditions({ clockSkewMs: random.pickItem(CLOCK_SKEW_MINUTES) * MINUTE_MS });
+    scheduleRecovery(() => device.setConditions({ clockSkewMs: 0 }));
+  },
+
+  "teacher reassigned": ({ world, random }) => {
+    const { loginId, displayName } = random.pickItem(world.teachers);
+    callOperation(world.adminClient, updateStaffOperation, {
+      staffId: world.facility.getUid(loginId),
+      displayName,
+      role: "staff",
+      classIds: [random.pickItem(world.classIds)],
+    });
+  },
+
+  "child moved": moveChild,
+};
