@@ -32,8 +32,10 @@ function listEvents(roster: DemoRoster, child: Child, day: AttendanceDay): Atten
     if (scriptedEvents) return scriptedEvents.map(([time, intent]) => [getInstant(time), intent]);
     return Number.parseInt(day.expectedIn, 10) < DEMO_HOUR ? [arrival] : [];
   }
-  if (child.id === MISSING_DEPARTURE_CHILD_ID && day.date === addDays(roster.today, -1)) return [arrival];
-  if (random.drawBoolean(ABSENCE_PROBABILITY))
+  const isYesterday = day.date === addDays(roster.today, -1);
+  if (isYesterday && child.id === MISSING_DEPARTURE_CHILD_ID) return [arrival];
+  // Nobody falls ill yesterday, so one step back in the book shows a full day for whichever child is open.
+  if (!isYesterday && random.drawBoolean(ABSENCE_PROBABILITY))
     return [
       [getInstant("07:40"), { type: "markAbsent", reason: random.pickItem(ABSENCE_REASONS), replaces: null }],
     ];

@@ -13,7 +13,7 @@ import { buildPosts } from "./buildPosts";
 import { buildRoster } from "./buildRoster";
 import { buildSleepChecks } from "./buildSleepChecks";
 import { DEMO_FACILITY_CODE, DEMO_PASSWORD } from "./demoPeople";
-import type { DemoRoster } from "./demoRoster";
+import { getPastInstant, type DemoRoster } from "./demoRoster";
 
 /** Writes the demo facility to the emulators, in a time zone where `now` is mid-morning. */
 export async function seedDemoFacility(now: Date, facilityCode = DEMO_FACILITY_CODE): Promise<DemoRoster> {
@@ -48,6 +48,11 @@ export async function seedDemoFacility(now: Date, facilityCode = DEMO_FACILITY_C
   await writeDocuments(
     "noticeReads",
     notices.flatMap(({ reads }) => reads),
+  );
+  const seenUntil = getPastInstant(roster, 0, "00:00");
+  await writeDocuments(
+    "noticeViews",
+    roster.staff.map(({ id }) => ({ id, seenUntil })),
   );
   await Promise.all(roster.staff.map((staffUser) => saveAuthAccount(staffUser, DEMO_PASSWORD)));
 
