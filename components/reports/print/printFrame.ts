@@ -16,7 +16,7 @@ export function renderLines(lines: readonly HtmlValue[]): Html[] {
   return lines.map((line) => html`<p>${line}</p>`);
 }
 
-export interface TableColumn {
+interface TableColumn {
   heading: HtmlValue;
   /** Columns without one share the remaining width. */
   widthPercent?: number;
