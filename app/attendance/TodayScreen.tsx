@@ -7,7 +7,9 @@ import { ClassScreen } from "../../components/account/ClassScreen";
 import { NoClassScreen } from "../../components/account/NoClassScreen";
 import { AttendanceBoard } from "../../components/attendance/AttendanceBoard";
 import { CountPills } from "../../components/attendance/CountPills";
+import { HandoverBanner } from "../../components/board/HandoverBanner";
 import { MissingDepartureBanner } from "../../components/safety/MissingDepartureBanner";
+import { SleepCheckBanner } from "../../components/sleep/SleepCheckBanner";
 import { Banner } from "../../components/ui/Banner";
 import { DateBar } from "../../components/ui/DateBar";
 import { EmptyState } from "../../components/ui/EmptyState";
@@ -99,13 +101,22 @@ function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & 
           />
         )}
       </Loaded>
-      {/* Banners sit below the grid, so that one appearing moves no tile. */}
-      <MissingDepartureBanner
-        classId={classId}
-        onOpenDetail={(day) =>
-          navigation.navigate("AttendanceDetail", { classId, date: day.date, childId: day.childId })
-        }
-      />
+      {/* Below the grid, a banner that appears moves no tile. Mounted after it, its queries delay none. */}
+      {rowsState.status !== "loading" && (
+        <>
+          <MissingDepartureBanner
+            classId={classId}
+            onOpenDetail={(day) =>
+              navigation.navigate("AttendanceDetail", { classId, date: day.date, childId: day.childId })
+            }
+          />
+          <HandoverBanner classId={classId} onPress={(postId) => navigation.navigate("Board", { postId })} />
+          <SleepCheckBanner
+            classRoom={classRoom}
+            onPress={() => navigation.navigate("SleepCheck", { classId })}
+          />
+        </>
+      )}
     </ClassScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { ActiveRollCall } from "../../components/safety/ActiveRollCall";
 import { FinishedRollCall } from "../../components/safety/FinishedRollCall";
 import { Button } from "../../components/ui/Button";
+import { DoubleTapGuard } from "../../components/ui/DoubleTapGuard";
 import { Screen } from "../../components/ui/Screen";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { useRollCall } from "../../hooks/safety/useRollCall";
@@ -21,7 +22,9 @@ export function RollCallScreen({ navigation, route }: StackScreenProps<"RollCall
       subtitle={controller.isWholeFacility ? "Whole facility" : className}
       footer={
         <>
-          <Button label="Done" onPress={navigation.goBack} />
+          <DoubleTapGuard>
+            <Button label="Done" onPress={navigation.goBack} />
+          </DoubleTapGuard>
           <Button label="Start a new roll call" variant="secondary" onPress={controller.restartRollCall} />
         </>
       }

@@ -4,6 +4,7 @@ import type { Contact } from "../../domain/safety/contacts";
 import { Badge } from "../ui/Badge";
 import { CallButton } from "../ui/CallButton";
 import { ListRow } from "../ui/ListRow";
+import { formatPhone } from "./formatPhone";
 
 interface ContactRowProps {
   contact: Contact;
@@ -20,7 +21,7 @@ export function ContactRow({
   return (
     <ListRow
       title={name}
-      subtitle={[relation, phone ?? "No phone number"].filter(Boolean).join(" · ")}
+      subtitle={[relation, formatPhone(phone)].filter(Boolean).join(" · ")}
       trailing={
         isBarred ? (
           <Badge tone="danger" icon={OctagonX} label="Do not release" />

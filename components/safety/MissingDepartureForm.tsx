@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../constants/theme";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { AttendanceDay } from "../../domain/attendance/attendanceDay";
 import { formatTimeInZone } from "../../domain/time/timeText";
@@ -28,7 +30,12 @@ export function MissingDepartureForm({ day, onOpenDetail }: MissingDepartureForm
     day.arrivedAt && `Arrived ${formatTimeInZone(day.arrivedAt, timezone)}`,
   ];
   return (
-    <Column gap="small" role="group" aria-label={`${day.childName}, ${formatDate(day.date)}`}>
+    <Column
+      gap="small"
+      style={styles.form}
+      role="group"
+      aria-label={`${day.childName}, ${formatDate(day.date)}`}
+    >
       <ListRow
         title={day.childName}
         subtitle={details.filter(Boolean).join(" · ")}
@@ -43,3 +50,5 @@ export function MissingDepartureForm({ day, onOpenDetail }: MissingDepartureForm
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ form: { marginBottom: SPACING.medium } });

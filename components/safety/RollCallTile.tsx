@@ -14,6 +14,7 @@ import { CallButton } from "../ui/CallButton";
 import { Icon } from "../ui/Icon";
 import { Column } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
+import { formatPhone } from "./formatPhone";
 
 /** A double tap must not read as seen and then not seen. */
 const TAP_LOCK_MS = 400;
@@ -67,7 +68,7 @@ export function RollCallTile({ entry, contact, onChange }: RollCallTileProps) {
           </AppText>
           {contact && (
             <AppText variant="caption" color="secondaryText">
-              {contact.name} · {contact.phone?.replaceAll(" ", "\u00A0")}
+              {contact.name} · {formatPhone(contact.phone)}
             </AppText>
           )}
         </Column>

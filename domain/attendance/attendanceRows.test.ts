@@ -55,3 +55,10 @@ test("a colleague's unsynced arrival is shown without becoming the user's own", 
     waitingItems: [item],
   });
 });
+
+test("a colleague's arrival that was adopted and then undone no longer waits", () => {
+  const item = buildItem({ status: "pending" });
+  const undoneDay = buildAttendanceDay({ history: [{ id: item.action.id }, { id: "undo" }] });
+  const [row] = buildRows({ storedDays: [undoneDay], colleagueItems: [item] });
+  expect(row).toMatchObject({ day: { status: "expected" }, waitingItems: [] });
+});

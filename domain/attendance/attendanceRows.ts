@@ -24,7 +24,7 @@ export interface AttendanceRow {
   waitingItems: AttendanceItem[];
 }
 
-interface AttendanceSources {
+export interface AttendanceSources {
   facility: Facility;
   date: LocalDate;
   children: readonly Child[];

@@ -6,7 +6,7 @@ export const listedChildSchema = v.object({
   /** Lets the drill log name a child who has since left. */
   name: v.string(),
   classId: v.string(),
-  /** What attendance said: `away` is not arrived, absent or departed, and `unknown` is a class with no data. */
+  /** What attendance said: `away` is not arrived, absent or departed, and `unknown` has no recent data. */
   presence: v.picklist(["present", "unknown", "away"]),
 });
 export type ListedChild = v.InferOutput<typeof listedChildSchema>;

@@ -17,6 +17,7 @@ function buildRoster(overrides) {
     storedDays: [],
     ownItems: [],
     colleagueItems: [],
+    isStale: false,
     ...overrides,
   });
 }
@@ -40,6 +41,10 @@ test("a class with no data for today is unknown in full", () => {
 test("a class whose days are as midnight created them is unknown", () => {
   const storedDays = [buildAttendanceDay(), buildAttendanceDay({ childId: "ben" })];
   expect(getPresenceById({ storedDays })).toEqual({ amara: "unknown", ben: "unknown" });
+});
+
+test("on a stale list, a booked child who had not arrived is unknown", () => {
+  expect(getPresenceById({ storedDays: [PRESENT_DAY], isStale: true }).ben).toBe("unknown");
 });
 
 test.each(["ownItems", "colleagueItems"])("an unsynced arrival in %s counts as present", (listName) => {

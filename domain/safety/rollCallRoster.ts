@@ -1,10 +1,6 @@
-import type { AttendanceAction } from "../attendance/attendanceAction";
 import type { AttendanceDay } from "../attendance/attendanceDay";
-import { buildAttendanceRows } from "../attendance/attendanceRows";
+import { buildAttendanceRows, type AttendanceSources } from "../attendance/attendanceRows";
 import type { Child } from "../office/child";
-import type { Facility } from "../office/facility";
-import type { QueueItem } from "../queue/queueItem";
-import type { LocalDate } from "../schemas";
 import type { ListedChild, Presence, RollCall } from "./rollCall";
 
 export interface RosterChild extends ListedChild {
@@ -19,19 +15,16 @@ export interface RollCallEntry extends RosterChild {
   isOnMainList: boolean;
 }
 
-interface RosterSources {
-  facility: Facility;
-  date: LocalDate;
+interface RosterSources extends AttendanceSources {
   classIds: readonly string[];
-  children: readonly Child[];
-  storedDays: readonly AttendanceDay[];
-  ownItems: readonly QueueItem<AttendanceAction>[];
-  colleagueItems: readonly QueueItem<AttendanceAction>[];
+  /** True when `storedDays` are old enough that more children may have arrived since. */
+  isStale: boolean;
 }
 
-function getPresence(day: AttendanceDay, hasClassData: boolean): Presence {
+function getPresence(day: AttendanceDay, hasClassData: boolean, isStale: boolean): Presence {
   if (day.status === "present") return "present";
-  return day.status === "expected" && !hasClassData ? "unknown" : "away";
+  if (day.status !== "expected") return "away";
+  return !hasClassData || (isStale && day.booked) ? "unknown" : "away";
 }
 
 /** Every child of `classIds`, by class and then by name, with the device's unsynced attendance applied. */
@@ -45,7 +38,7 @@ export function buildRollCallRoster(sources: RosterSources): RosterChild[] {
       childId: day.childId,
       name,
       classId,
-      presence: getPresence(day, hasClassData),
+      presence: getPresence(day, hasClassData, sources.isStale),
       child,
       day,
     }));

@@ -13,7 +13,7 @@ export interface RollCallSection {
 function getClassNotice(entries: readonly RollCallEntry[], isUnlisted: boolean): string | null {
   if (isUnlisted) return "This class's list is not on this device. Check with its staff.";
   return entries.some((entry) => entry.presence === "unknown")
-    ? "No arrivals have reached this device today, so everyone who may be here is listed."
+    ? "Arrivals may not have reached this device, so everyone who could be here is listed."
     : null;
 }
 

@@ -1,8 +1,9 @@
 import { useMemo } from "react";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
-import { isDepartureMissing } from "../../domain/attendance/attendanceFlags";
-import { buildAttendanceRows } from "../../domain/attendance/attendanceRows";
+import { listMissingDepartures } from "../../domain/safety/missingDepartures";
 import { getOpenVisitsSource } from "../../lib/attendance/sources";
+import { getClassChildrenSource } from "../../lib/office/sources";
+import { getLoadedData } from "../../stores/loadState";
 import { useIsOnline } from "../useIsOnline";
 import { useLiveDocuments } from "../useLiveDocuments";
 import { useToday } from "../useNow";
@@ -14,24 +15,21 @@ export function useMissingDepartures(classId: string) {
   const today = useToday();
   const isOnline = useIsOnline();
   const state = useLiveDocuments(getOpenVisitsSource(classId));
+  const children = getLoadedData(useLiveDocuments(getClassChildrenSource(classId)));
   const ownItems = useQueueItems("attendance");
-  const colleagueItems = useQueueItems("attendance", "colleagueItems");
 
   return useMemo(() => {
-    // The device's copy can date from yesterday afternoon, so it stands in only when the server is out of reach.
+    // The device's copy can date from yesterday afternoon, so it stands in only when the server is unreachable.
     if (state.status !== "ready" || (isOnline && !state.isLive)) return { rows: [], staleSince: null };
-    const storedDays = state.data.filter((day) => day.date < today);
-    const rows = buildAttendanceRows({
-      facility,
-      date: today,
-      children: [],
-      storedDays,
-      ownItems,
-      colleagueItems,
-    });
     return {
-      rows: rows.filter(({ day }) => isDepartureMissing(day, today)),
+      rows: listMissingDepartures({
+        facility,
+        date: today,
+        children: children ?? [],
+        storedDays: state.data,
+        ownItems,
+      }),
       staleSince: state.isLive ? null : state.syncedAt,
     };
-  }, [facility, today, isOnline, state, ownItems, colleagueItems]);
+  }, [facility, today, isOnline, state, children, ownItems]);
 }

@@ -39,7 +39,7 @@ export function useRollCall(classId: string) {
   const classRoster = useRollCallRoster(classId, false);
   const facilityRoster = useRollCallRoster(classId, true);
   const roster = isWholeFacility ? facilityRoster : classRoster;
-  const entries = useMemo(() => buildRollCallEntries(roster.children, rollCall), [roster, rollCall]);
+  const entries = useMemo(() => buildRollCallEntries(roster.children, rollCall), [roster.children, rollCall]);
 
   function buildList(forWholeFacility: boolean): RollCallList {
     const { children, isLive, listSyncedAt, unlistedClassIds } = forWholeFacility

@@ -5,10 +5,10 @@ import { getClassAttendanceSource, getFacilityAttendanceSource } from "../../lib
 import type { DataSource, StoredDocument } from "../../lib/firebase/dataSource";
 import { getActiveChildrenSource, getClassChildrenSource } from "../../lib/office/sources";
 import { getClassContactsSource, getFacilityContactsSource } from "../../lib/safety/sources";
-import { useIsOnline } from "../useIsOnline";
 import { useLiveDocuments } from "../useLiveDocuments";
 import { useToday } from "../useNow";
 import { useQueueItems } from "../useQueue";
+import { useListFreshness } from "./useListFreshness";
 
 /** Every document that either source holds, from the newer one where both do. A roll call never waits for both. */
 function useMergedDocuments<TDocument extends StoredDocument>(
@@ -31,51 +31,48 @@ function useMergedDocuments<TDocument extends StoredDocument>(
 export function useRollCallRoster(classId: string, isWholeFacility: boolean) {
   const { facility, classes } = useWorkspace();
   const date = useToday();
-  const isOnline = useIsOnline();
   const children = useMergedDocuments(getActiveChildrenSource(), getClassChildrenSource(classId));
   const days = useMergedDocuments(getFacilityAttendanceSource(date), getClassAttendanceSource(classId, date));
   const guardians = useMergedDocuments(getFacilityContactsSource(), getClassContactsSource(classId));
   const ownItems = useQueueItems("attendance");
   const colleagueItems = useQueueItems("attendance", "colleagueItems");
 
-  return useMemo(() => {
-    const classIds = isWholeFacility ? classes.map((classRoom) => classRoom.id) : [classId];
-    const hasFacilityRoster = children.facilityState.status === "ready";
-    const hasClassRoster = children.classState.status === "ready";
-    const usesFacilityDays =
-      days.facilityState.status === "ready" && (isWholeFacility || days.classState.status !== "ready");
-    const daysState = usesFacilityDays ? days.facilityState : days.classState;
-    return {
-      date,
-      guardians: guardians.documents,
-      children: buildRollCallRoster({
+  const usesFacilityDays =
+    days.facilityState.status === "ready" && (isWholeFacility || days.classState.status !== "ready");
+  const { listSyncedAt, isLive, isStale } = useListFreshness(
+    usesFacilityDays ? days.facilityState : days.classState,
+  );
+  const classIds = useMemo(
+    () => (isWholeFacility ? classes.map(({ id }) => id) : [classId]),
+    [isWholeFacility, classes, classId],
+  );
+  const rosterChildren = useMemo(
+    () =>
+      buildRollCallRoster({
         facility,
         date,
         classIds,
+        isStale,
         children: children.documents,
         storedDays: days.documents,
         ownItems,
         colleagueItems,
       }),
-      /** Ready as soon as the device has any roster. */
-      loadState: hasFacilityRoster ? children.facilityState : children.classState,
-      unlistedClassIds: hasFacilityRoster ? [] : classIds.filter((id) => id !== classId || !hasClassRoster),
-      listSyncedAt: daysState.status === "ready" ? daysState.syncedAt : null,
-      isLive: isOnline && daysState.status === "ready" && daysState.isLive,
-    };
-  }, [
-    facility,
-    classes,
-    classId,
-    isWholeFacility,
+    [facility, date, classIds, isStale, children, days, ownItems, colleagueItems],
+  );
+  const hasFacilityRoster = children.facilityState.status === "ready";
+  const hasClassRoster = children.classState.status === "ready";
+
+  return {
     date,
-    isOnline,
-    children,
-    days,
-    guardians,
-    ownItems,
-    colleagueItems,
-  ]);
+    children: rosterChildren,
+    guardians: guardians.documents,
+    /** Ready as soon as the device has any roster. */
+    loadState: hasFacilityRoster ? children.facilityState : children.classState,
+    unlistedClassIds: hasFacilityRoster ? [] : classIds.filter((id) => id !== classId || !hasClassRoster),
+    listSyncedAt,
+    isLive,
+  };
 }
 
 export type RollCallRoster = ReturnType<typeof useRollCallRoster>;
