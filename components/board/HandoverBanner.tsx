@@ -1,10 +1,12 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { awaitsAcknowledgement, getExcerpt } from "../../domain/board/staffPost";
 import { isClassInAudience } from "../../domain/notices/audience";
 import { useLatestPosts } from "../../hooks/board/usePosts";
 import { Banner } from "../ui/Banner";
-import { Button } from "../ui/Button";
+import { Icon } from "../ui/Icon";
+import { Touchable } from "../ui/Touchable";
 
 const EXCERPT_LENGTH = 160;
 
@@ -17,15 +19,12 @@ export function HandoverBanner({ classId, onPress }: { classId: string; onPress(
   const [newest] = handovers;
   if (!newest) return null;
   const title = handovers.length === 1 ? "Handover" : `${handovers.length} handovers`;
+  const message = `${title}: ${getExcerpt(newest.text, EXCERPT_LENGTH)}`;
   return (
-    <Banner
-      isInset
-      tone="warning"
-      icon={ArrowLeftRight}
-      numberOfLines={1}
-      message={`${title}: ${getExcerpt(newest.text, EXCERPT_LENGTH)}`}
-    >
-      <Button variant="text" label="Read" aria-label="Read the handover" onPress={() => onPress(newest.id)} />
-    </Banner>
+    <Touchable aria-label={message} onPress={() => onPress(newest.id)}>
+      <Banner isInset tone="warning" icon={ArrowLeftRight} numberOfLines={1} message={message}>
+        <Icon glyph={ChevronRight} size={18} tone="warning" />
+      </Banner>
+    </Touchable>
   );
 }

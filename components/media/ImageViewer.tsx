@@ -1,51 +1,18 @@
-import { Image } from "expo-image";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import X from "lucide-react-native/icons/x";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { useState } from "react";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DARK_THEME, SPACING } from "../../constants/theme";
-import { useMediaUrl } from "../../hooks/useMediaUrl";
 import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Stack";
+import { ZoomableImage } from "./ZoomableImage";
 
 const ZOOM_SCALE = 2.5;
-
-function ZoomableImage({ path, name, scale }: { path: string; name: string; scale: number }) {
-  const uri = useMediaUrl(path);
-  const [viewport, setViewport] = useState({ width: 0, height: 0 });
-  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
-  const width = Math.min(viewport.width, viewport.height * (aspectRatio ?? 1)) * scale;
-  return (
-    <View style={styles.viewport} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
-      {aspectRatio === null && (
-        <AppText role="status" color="onSolid" style={styles.message}>
-          {hasFailed ? "This photo could not be loaded. Check the Wi-Fi and open it again." : "Loading…"}
-        </AppText>
-      )}
-      {uri !== null && (
-        <ScrollView tabIndex={0} style={StyleSheet.absoluteFill} contentContainerStyle={styles.centred}>
-          <ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.centred, styles.imageRow]}>
-            <Image
-              source={{ uri, cacheKey: path }}
-              accessibilityLabel={name}
-              contentFit="contain"
-              allowDownscaling={false}
-              onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-              onError={() => setHasFailed(true)}
-              style={{ width, height: width / (aspectRatio ?? 1) }}
-            />
-          </ScrollView>
-        </ScrollView>
-      )}
-    </View>
-  );
-}
 
 interface ImageViewerProps {
   paths: string[];
@@ -116,8 +83,4 @@ const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: DARK_THEME.colors.page },
   toolbar: { justifyContent: "center", paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.medium },
   title: { flex: 1, textAlign: "center" },
-  viewport: { flex: 1, justifyContent: "center" },
-  message: { padding: SPACING.large, textAlign: "center" },
-  centred: { flexGrow: 1, justifyContent: "center" },
-  imageRow: { alignItems: "center" },
 });

@@ -48,13 +48,12 @@ test("a handover stays pinned and on Today until it is acknowledged", async ({ f
   const board = new BoardPage(device);
   await device.signIn(facility);
 
-  await expect(device.getText("Handover: inhaler")).toBeVisible();
-  await device.getButton("Read the handover").click();
+  await device.getButton("Handover: inhaler").click();
   await expect(board.getPosts()).toHaveText([/Pinnedinhaler/, /newer/]);
   await board.getPostButton("inhaler", "Acknowledge").click();
 
   await device.openTab("Today");
-  await expect(device.getText("Handover: inhaler")).toBeHidden();
+  await expect(device.getButton("Handover: inhaler")).toBeHidden();
   await device.openTab("Board");
   await expect(board.getPost("inhaler")).toContainText("Acknowledged");
   await expect

@@ -4,6 +4,7 @@ import { addCameraTags, ROTATE_CLOCKWISE_ORIENTATION, UPRIGHT_ORIENTATION } from
 import { waitUntil } from "../support/waitUntil";
 import { expect, test } from "./fixtures";
 import { BoardPage } from "./pages/BoardPage";
+import { BookPage } from "./pages/BookPage";
 import { MediaFieldPage } from "./pages/MediaFieldPage";
 
 const JPEG_SIGNATURE = "ffd8ff";
@@ -76,7 +77,7 @@ test("a photo that could not upload survives a restart, and lands on its child f
   facility,
 }) => {
   await device.openTab("Book");
-  await device.getButton(/^Amara Okoye/).click();
+  await new BookPage(device).openEntry("Amara Okoye");
   await device.setFault("uploadFails", true);
   await media.addFiles("camera", await media.buildPhoto("tower.jpg"));
   await expect(media.getRetryButton("tower.jpg")).toBeVisible();

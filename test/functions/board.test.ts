@@ -2,7 +2,9 @@ import { distributePost } from "../../backend/src/board/distributePost";
 import { createLocalPushSender } from "../../dev/functions/localPushSender";
 import { fetchPushes } from "../../dev/standIns/pushLog";
 import { recordReceiptOperation } from "../../domain/board/postActions";
+import { getAwaitingHandoversSource } from "../../lib/board/sources";
 import { callOperation } from "../../lib/firebase/callOperation";
+import { fetchSource } from "../../lib/firebase/readSource";
 import { replayAction } from "../../lib/queue/replayAction";
 import { buildDeleteAction, buildPublishAction, buildReceiptAction } from "../builders/board";
 import {
@@ -93,7 +95,8 @@ describe("noor's handover for Robins", () => {
 
   test("stays pinned for someone who has only seen it", async () => {
     await sendReceipt(sam);
-    expect((await readPost()).awaitingIds).toContain(sam.uid);
+    const { documents } = await fetchSource(sam, getAwaitingHandoversSource(sam.uid));
+    expect(documents).toMatchObject([{ id: "post" }]);
   });
 
   test("keeps the first time that a person saw it", async () => {
