@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { normalizeSpacing, OFFICE_LIMITS, phoneSchema } from "../office/inputs";
+import { NO_ALLERGY_PATTERN, normalizeSpacing, OFFICE_LIMITS, phoneSchema } from "../office/inputs";
 import type { LocalDate } from "../schemas";
 import type { Column, ColumnMap, ColumnsByField } from "./columns";
 import { listPossibleDates, YEAR_LAST_ORDERS } from "./dateOrder";
@@ -14,8 +14,6 @@ import { TICK_PATTERN } from "./scheduleText";
 /** Anything earlier is a typing mistake, a parent's birth date or an export's stand-in for no date. */
 const EARLIEST_BIRTH_DATE = "1990-01-01";
 
-const NO_ALLERGY_PATTERN =
-  /^([-–—]*|0|n|no|false|nil|null|#?n\/?a|nk[df]?a|(none|no)( known| reported)?( allerg(y|ies))?)\.?$/i;
 const GENERAL_ALLERGY_HEADING_PATTERN = /^(has|any|known)?[ _]?allerg[a-z]*\W*(y\w*\/n\w*\W*)?$/i;
 const NOT_ENROLLED_PATTERN =
   /withdrawn|inactive|graduated|left|archived|removed|wait|prospect|(un|dis|not )enrolled/i;
