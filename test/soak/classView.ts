@@ -2,7 +2,7 @@ import type { Query } from "firebase-admin/firestore";
 import { getCollection, parseDocument, parseDocuments } from "../../backend/src/firestore";
 import { buildAttendanceRows } from "../../domain/attendance/attendanceRows";
 import { buildPostFeed } from "../../domain/board/postFeed";
-import { buildEntryRow } from "../../domain/book/entryRows";
+import { buildEntryRow, selectChildSources } from "../../domain/book/entryRows";
 import type { Facility } from "../../domain/office/facility";
 import type { QueueItem } from "../../domain/queue/queueItem";
 import { getDateInZone } from "../../domain/time/zonedTime";
@@ -98,7 +98,7 @@ export async function buildClassView(inputs: ViewInputs, facility: Facility, dat
     classId,
     date,
     attendanceRows,
-    entryRows: attendanceRows.map((row) => buildEntryRow(row, entrySources)),
+    entryRows: attendanceRows.map((row) => buildEntryRow(row, selectChildSources(row.day, entrySources))),
     sleepChecks,
     posts: buildPostFeed({
       facilityId: facility.id,
