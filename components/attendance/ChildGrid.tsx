@@ -4,6 +4,7 @@ import { SPACING } from "../../constants/theme";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { AttendanceRow } from "../../domain/attendance/attendanceRows";
 import { formatTime } from "../../domain/time/timeText";
+import { useDeferredRemovals } from "../../hooks/useDeferredRemovals";
 import { useIsTablet } from "../../hooks/useIsTablet";
 import { useNow, useToday } from "../../hooks/useNow";
 import { useStableCallback } from "../../hooks/useStableCallback";
@@ -23,7 +24,8 @@ interface ChildGridProps {
   onOpenDetail(childId: string): void;
 }
 
-export function ChildGrid({ rows, onPress, onOpenDetail }: ChildGridProps) {
+export function ChildGrid({ rows: latestRows, onPress, onOpenDetail }: ChildGridProps) {
+  const rows = useDeferredRemovals(latestRows);
   const { timezone } = useWorkspace().facility;
   const { width } = useWindowDimensions();
   const now = useNow();

@@ -6,6 +6,7 @@ import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { listAllowedContacts } from "../../domain/safety/contacts";
 import type { ListedChild } from "../../domain/safety/rollCall";
 import type { RollCallRoster } from "../../hooks/safety/useRollCallRoster";
+import { useDeferredRemovals } from "../../hooks/useDeferredRemovals";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { Card } from "../ui/Card";
@@ -27,6 +28,7 @@ export function MissingChildList({
   onOpenSafetyCard,
 }: MissingChildListProps) {
   const { classes } = useWorkspace();
+  const shownChildren = useDeferredRemovals(missingChildren);
 
   function renderItem({ item: { childId, name, classId, presence } }: { item: ListedChild }) {
     const child = roster.children.find((rosterChild) => rosterChild.childId === childId)?.child;
@@ -59,7 +61,7 @@ export function MissingChildList({
 
   return (
     <FlashList
-      data={missingChildren}
+      data={shownChildren}
       renderItem={renderItem}
       keyExtractor={(child) => child.childId}
       ListHeaderComponent={header}

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import Users from "lucide-react-native/icons/users";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { LAYOUT, SPACING } from "../../constants/theme";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
@@ -8,6 +8,7 @@ import { listAllowedContacts } from "../../domain/safety/contacts";
 import { buildRollCallSections, type RollCallSection } from "../../domain/safety/rollCallSections";
 import type { RollCallEntry } from "../../domain/safety/rollCallRoster";
 import type { RollCallController } from "../../hooks/safety/useRollCall";
+import { useDeferredRemovals } from "../../hooks/useDeferredRemovals";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
@@ -31,9 +32,16 @@ export function RollCallGrid({
   const { width } = useWindowDimensions();
   const [showsAway, setShowsAway] = useState(false);
   const columnCount = Math.max(1, Math.floor((width - LAYOUT.listPaneWidth) / MIN_COLUMN_WIDTH));
-  const { mainSections, awaySection } = buildRollCallSections(entries, classes, roster.unlistedClassIds);
-  const awayCount = awaySection.entries.length;
-  const sections = showsAway && awayCount > 0 ? [...mainSections, awaySection] : mainSections;
+  const { items, awayCount } = useMemo(() => {
+    const { mainSections, awaySection } = buildRollCallSections(entries, classes, roster.unlistedClassIds);
+    const sections =
+      showsAway && awaySection.entries.length > 0 ? [...mainSections, awaySection] : mainSections;
+    return {
+      items: sections.flatMap<GridItem>((section) => [section, ...section.entries]),
+      awayCount: awaySection.entries.length,
+    };
+  }, [entries, classes, roster.unlistedClassIds, showsAway]);
+  const shownItems = useDeferredRemovals(items);
 
   function renderItem({ item }: { item: GridItem }) {
     if (isSection(item))
@@ -57,7 +65,7 @@ export function RollCallGrid({
 
   return (
     <FlashList
-      data={sections.flatMap<GridItem>((section) => [section, ...section.entries])}
+      data={shownItems}
       numColumns={columnCount}
       renderItem={renderItem}
       keyExtractor={(item) => (isSection(item) ? `section/${item.id}` : item.childId)}
