@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { allowMissing, defineList, localDateSchema, timeOfDaySchema, type LocalDate } from "../schemas";
 import { weekdaySchema } from "./facility";
 
-export const scheduleDaySchema = v.object({
+const scheduleDaySchema = v.object({
   weekday: weekdaySchema,
   expectedIn: allowMissing(timeOfDaySchema),
   expectedOut: allowMissing(timeOfDaySchema),

@@ -12,7 +12,6 @@ export const OFFICE_LIMITS = {
   classCount: 200,
   childrenPerMove: 200,
   closedDateCount: 1500,
-  daysPerRange: 366,
 };
 
 /** Zero-width spaces and direction marks, which come along with text pasted from contacts and spreadsheets. */

@@ -3,7 +3,7 @@ import { passwordSchema } from "../account/password";
 import { absenceReasonSchema } from "../attendance/attendanceAction";
 import { defineOperation, type Operation } from "../operation";
 import { idSchema } from "../schemas";
-import { dateRangeSchema } from "./calendar";
+import { calendarRangeSchema } from "./calendar";
 import { childInputSchema } from "./childInput";
 import { weekdaySchema } from "./facility";
 import { classInputSchema, facilityInputSchema } from "./facilityInput";
@@ -62,14 +62,14 @@ export const setOpenWeekdaysOperation = defineOfficeOperation("setOpenWeekdays",
 });
 
 export const setClosedDatesOperation = defineOfficeOperation("setClosedDates", {
-  range: dateRangeSchema,
+  range: calendarRangeSchema,
   isClosed: v.boolean(),
 });
 
 export const planAbsenceOperation = defineOfficeOperation("planAbsence", {
   absenceId: idSchema,
   childIds: childIdsSchema,
-  range: dateRangeSchema,
+  range: calendarRangeSchema,
   reason: absenceReasonSchema,
 });
 

@@ -1,10 +1,4 @@
-import {
-  formatDateRange,
-  hasOverlap,
-  listDatesInRange,
-  WEEKDAYS,
-  type DateRange,
-} from "../../../domain/office/calendar";
+import { hasOverlap, WEEKDAYS } from "../../../domain/office/calendar";
 import { OFFICE_LIMITS } from "../../../domain/office/inputs";
 import type {
   InputOf,
@@ -13,6 +7,7 @@ import type {
   setClosedDatesOperation,
   setOpenWeekdaysOperation,
 } from "../../../domain/office/operations";
+import { formatDateRange, listDates, type DateRange } from "../../../domain/reports/dateRange";
 import type { LocalDate } from "../../../domain/schemas";
 import { getDateInZone } from "../../../domain/time/zonedTime";
 import type { OperationContext } from "../endpoint";
@@ -56,7 +51,7 @@ export async function setClosedDates(
     now,
     async ({ transaction, facility, today }) => {
       if (isClosed) assertNotPast(range, today);
-      const dates = listDatesInRange(range).filter((date) => date >= today);
+      const dates = listDates(range).filter((date) => date >= today);
       const otherDates = facility.closedDates.filter((date) => !dates.includes(date));
       const closedDates = isClosed ? [...otherDates, ...dates].sort() : otherDates;
       if (closedDates.filter((date) => date >= today).length > OFFICE_LIMITS.closedDateCount)

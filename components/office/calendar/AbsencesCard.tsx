@@ -1,10 +1,10 @@
 import Plane from "lucide-react-native/icons/plane";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
-import { formatDateRange } from "../../../domain/office/calendar";
 import type { Child } from "../../../domain/office/child";
 import { removeAbsenceOperation } from "../../../domain/office/operations";
 import { listUpcomingAbsences, type UpcomingAbsence } from "../../../domain/office/upcomingEvents";
+import { formatDateRange } from "../../../domain/reports/dateRange";
 import { useOperation } from "../../../hooks/office/useOperation";
 import { useToday } from "../../../hooks/useNow";
 import { Card } from "../../ui/Card";
