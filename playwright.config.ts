@@ -1,6 +1,6 @@
-import { execFileSync } from "node:child_process";
 import { defineConfig } from "@playwright/test";
 import { LOOPBACK_HOST, WEB_PORT } from "./dev/emulatorSettings";
+import { getLaunchOptions } from "./test/run/chromium";
 
 export default defineConfig({
   testDir: "test/browser",
@@ -15,15 +15,6 @@ export default defineConfig({
     baseURL: `http://${LOOPBACK_HOST}:${WEB_PORT}`,
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath:
-        process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim(),
-      args: [
-        "--disable-background-networking",
-        "--disable-gpu",
-        "--disable-quic",
-        "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
-      ],
-    },
+    launchOptions: getLaunchOptions(),
   },
 });

@@ -8,9 +8,11 @@ import { deviceClock } from "./standIns/deviceClock";
 import { createLocalMediaStore } from "./standIns/localMediaStore";
 import { createLocalPushReceiver } from "./standIns/localPushReceiver";
 
+const host = process.env.EXPO_PUBLIC_EMULATOR_HOST;
+
 startApp({
-  firebase: createEmulatorClient({ persistence: authPersistence }),
+  firebase: createEmulatorClient({ persistence: authPersistence, host }),
   clock: deviceClock,
-  pushGateway: createLocalPushReceiver(AsyncStorage, createId),
-  mediaStore: addUploadFault(createLocalMediaStore(), AsyncStorage),
+  pushGateway: createLocalPushReceiver(AsyncStorage, createId, host),
+  mediaStore: addUploadFault(createLocalMediaStore(host), AsyncStorage),
 });
