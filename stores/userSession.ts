@@ -60,7 +60,12 @@ export async function openUserSession(
   const stopReconnectTimer = startReconnectTimer(connection, () => void restartListeners(firebase));
 
   const stopStreamWatch = watchSource(client, getStaffUserSource(identity.uid), {
-    onResult: () => connection.setState({ isListening: true }),
+    // A stream that reconnects proves that there is a network, even if the event that says so was missed.
+    onResult: () =>
+      connection.setState(({ hasNetwork, isListening }) => ({
+        isListening: true,
+        hasNetwork: hasNetwork || !isListening,
+      })),
     onDisconnect: () => connection.setState({ isListening: false }),
     onError: () => connection.setState({ isListening: true }),
   });

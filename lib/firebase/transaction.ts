@@ -6,7 +6,7 @@ import {
   type Transaction,
 } from "firebase/firestore";
 import { getErrorCode, isPermissionError } from "./errors";
-import { applyTimeout } from "./timeout";
+import { scheduleTransaction } from "./scheduleTransaction";
 
 const MAX_ATTEMPTS = 10;
 const CONTENTION_ERROR_CODES = new Set(["aborted", "failed-precondition", "already-exists"]);
@@ -54,7 +54,7 @@ export async function runDocumentTransaction<TResult>(
   }
 
   try {
-    return await applyTimeout(runAttempts());
+    return await scheduleTransaction(reference.firestore, runAttempts);
   } finally {
     isSettled = true;
   }
