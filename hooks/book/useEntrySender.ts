@@ -4,7 +4,7 @@ import { createEntryAction } from "../../domain/book/entryAction";
 import type { EntryRow } from "../../domain/book/entryRows";
 import { buildSendIntent, UNSAVED_CHANGE_MESSAGE } from "../../domain/book/sendRules";
 import { replayAction } from "../../lib/queue/replayAction";
-import { waitForLane } from "../../stores/book/waitForLane";
+import { waitForLane } from "../../stores/waitForLane";
 import { useActionStamp } from "../useQueue";
 
 const UNCONFIRMED_MESSAGE = "The server did not answer. Send again: parents never get an entry twice.";

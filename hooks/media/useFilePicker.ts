@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { useSession } from "../../contexts/SessionContext";
 import { useUploadQueue } from "../../contexts/UploadQueueContext";
 import { getTypeRefusal } from "../../domain/media/fileRefusals";
@@ -8,6 +8,7 @@ import type { PickRequest } from "../../stores/media/uploadStorage";
 import { presentToast } from "../../stores/toastStore";
 import { pickDocuments } from "../../utils/media/pickDocuments";
 import { pickImages, type ImageSource } from "../../utils/media/pickImages";
+import { useIsMounted } from "../useIsMounted";
 
 export type FileSource = ImageSource | "files";
 
@@ -23,14 +24,7 @@ export function useFilePicker(request: PickRequest) {
   const { facilityId } = useSession().client;
   const [deniedSource, setDeniedSource] = useState<ImageSource | null>(null);
   const [refusals, setRefusals] = useState<string[]>([]);
-  const isMounted = useRef(false);
-
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMounted();
 
   async function addImages(source: ImageSource): Promise<string[]> {
     // Not awaited, because a browser opens a picker only while it is handling the tap.

@@ -6,7 +6,7 @@ import { getDisplayTitle } from "../../domain/notices/describeNotice";
 import type { Notice, NoticeContent } from "../../domain/notices/notice";
 import type { DraftChanges, DraftIntent } from "../../domain/notices/noticeDraftAction";
 import { BLANK_CONTENT } from "../../domain/notices/noticeTemplate";
-import { waitForLane } from "../../stores/book/waitForLane";
+import { waitForLane } from "../../stores/waitForLane";
 import { useUploadBlocker } from "../media/useUploads";
 import { flushAutosavedText } from "../useAutosavedText";
 import { useStableCallback } from "../useStableCallback";

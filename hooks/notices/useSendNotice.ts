@@ -1,13 +1,13 @@
-import { useEffect, useRef } from "react";
 import { useSession } from "../../contexts/SessionContext";
 import { selectAudience } from "../../domain/notices/audience";
 import type { Notice } from "../../domain/notices/notice";
 import { sendNoticeOperation } from "../../domain/notices/operations";
 import { callOperation } from "../../lib/firebase/callOperation";
 import { getGuardiansSource } from "../../lib/office/sources";
-import { waitForLane } from "../../stores/book/waitForLane";
+import { waitForLane } from "../../stores/waitForLane";
 import { mapLoadState } from "../../stores/loadState";
 import { presentToast } from "../../stores/toastStore";
+import { useIsMounted } from "../useIsMounted";
 import { useLiveDocuments } from "../useLiveDocuments";
 import { useQueueItems } from "../useQueue";
 
@@ -15,14 +15,7 @@ export function useSendNotice({ id: noticeId, revision, audienceClassIds }: Noti
   const session = useSession();
   const queuedItem = useQueueItems("noticeDraft").find(({ action }) => action.documentId === noticeId);
   const guardiansState = useLiveDocuments(getGuardiansSource());
-  const isMounted = useRef(false);
-
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMounted();
 
   async function sendNotice(): Promise<void> {
     // If the lane fails to drain, the stored draft is not at `revision` and the server refuses to send it.

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import * as v from "valibot";
 import { childSchema, type Child } from "../../../domain/office/child";
 import { classRoomSchema } from "../../../domain/office/classRoom";
+import { splitIntoChunks } from "../../../domain/splitIntoChunks";
 import { getCollection } from "../firestore";
 import { requestNoticeRecount } from "../notices/requestNoticeRecount";
 import { createRefusal } from "../refusals";
@@ -16,12 +17,7 @@ import {
   type PlannedWrite,
   type RosterChanges,
 } from "./rosterChanges";
-import {
-  readDocumentsById,
-  runRosterTransaction,
-  splitIntoChunks,
-  type RosterTransaction,
-} from "./rosterTransaction";
+import { readDocumentsById, runRosterTransaction, type RosterTransaction } from "./rosterTransaction";
 
 /** Keeps a transaction far below Firestore's 10 MiB limit, and its locks short. */
 const CHILDREN_PER_TRANSACTION = 200;

@@ -1,6 +1,8 @@
 import { setTimeout } from "node:timers/promises";
 import { warn as logWarning } from "firebase-functions/logger";
+import { groupItems } from "../../../domain/groupItems";
 import type { PushResult } from "../../../domain/pushResult";
+import { splitIntoChunks } from "../../../domain/splitIntoChunks";
 import {
   MAX_TOKENS_PER_SEND,
   type PushPayload,
@@ -24,20 +26,6 @@ export interface PushRequest {
   revision: number;
   priority: PushPriority;
   recipients: readonly PushRecipient[];
-}
-
-function groupIdsByToken(recipients: readonly PushRecipient[]): Map<string, string[]> {
-  const idsByToken = new Map<string, string[]>();
-  for (const { id, pushToken } of recipients) {
-    if (pushToken) idsByToken.set(pushToken, [...(idsByToken.get(pushToken) ?? []), id]);
-  }
-  return idsByToken;
-}
-
-function splitIntoBatches(tokens: string[]): string[][] {
-  return Array.from({ length: Math.ceil(tokens.length / MAX_TOKENS_PER_SEND) }, (_, index) =>
-    tokens.slice(index * MAX_TOKENS_PER_SEND, (index + 1) * MAX_TOKENS_PER_SEND),
-  );
 }
 
 /** Returns the tokens that the gateway still refused at the last attempt. */
@@ -67,22 +55,26 @@ async function sendBatch(
  * revision. After a `failed` result or a crash, another call pushes only to those whom the gateway has not accepted.
  */
 export async function deliverPush(gateway: PushSender | null, request: PushRequest): Promise<PushResult> {
-  const noTokenCount = request.recipients.filter(({ pushToken }) => !pushToken).length;
+  const tokenHolders = request.recipients.flatMap(({ id, pushToken }) =>
+    pushToken ? { id, pushToken } : [],
+  );
+  const noTokenCount = request.recipients.length - tokenHolders.length;
   if (!gateway) return { status: "notSetUp", acceptedCount: 0, failedCount: 0, noTokenCount };
 
   const reference = getDeliveryReference(request.payload, request.revision);
   const record = await acquireLease(reference);
   if (record.result?.status === "finished") return record.result;
 
-  const idsByToken = groupIdsByToken(request.recipients);
-  const getRecipientIds = (tokens: string[]) => tokens.flatMap((token) => idsByToken.get(token) ?? []);
+  const recipientsByToken = groupItems(tokenHolders, ({ pushToken }) => pushToken);
+  const getRecipientIds = (tokens: string[]) =>
+    tokens.flatMap((token) => recipientsByToken.get(token) ?? []).map(({ id }) => id);
   const acceptedIds = new Set(record.acceptedIds);
-  const pendingTokens = [...idsByToken]
-    .filter(([, ids]) => !ids.some((id) => acceptedIds.has(id)))
+  const pendingTokens = [...recipientsByToken]
+    .filter(([, recipients]) => !recipients.some(({ id }) => acceptedIds.has(id)))
     .map(([token]) => token);
 
   const failedBatches = await Promise.all(
-    splitIntoBatches(pendingTokens).map((batch) =>
+    splitIntoChunks(pendingTokens, MAX_TOKENS_PER_SEND).map((batch) =>
       sendBatch(gateway, request, batch, (tokens) => recordAcceptedIds(reference, getRecipientIds(tokens))),
     ),
   );
@@ -90,7 +82,7 @@ export async function deliverPush(gateway: PushSender | null, request: PushReque
   const failedCount = getRecipientIds(failedBatches.flat()).length;
   const result: PushResult = {
     status: failedCount > 0 ? "failed" : "finished",
-    acceptedCount: request.recipients.length - noTokenCount - failedCount,
+    acceptedCount: tokenHolders.length - failedCount,
     failedCount,
     noTokenCount,
   };

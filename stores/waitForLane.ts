@@ -1,7 +1,7 @@
-import { getLaneKey, type Action } from "../../domain/queue/action";
-import type { SyncState } from "../../domain/queue/queueItem";
-import { selectIsOnline } from "../connectionStore";
-import type { UserSession } from "../userSession";
+import { getLaneKey, type Action } from "../domain/queue/action";
+import type { SyncState } from "../domain/queue/queueItem";
+import { selectIsOnline } from "./connectionStore";
+import type { UserSession } from "./userSession";
 
 type LaneResult = "drained" | "refused" | "offline";
 

@@ -1,8 +1,8 @@
-import { buildEntryAction } from "../../test/builders/book";
-import { createMemoryStorage } from "../../test/support/memoryStorage";
-import { openActionQueue } from "../actionQueue";
-import { createConnectionStore } from "../connectionStore";
-import { createQueueStorage } from "../queueStorage";
+import { buildEntryAction } from "../test/builders/book";
+import { createMemoryStorage } from "../test/support/memoryStorage";
+import { openActionQueue } from "./actionQueue";
+import { createConnectionStore } from "./connectionStore";
+import { createQueueStorage } from "./queueStorage";
 import { waitForLane } from "./waitForLane";
 
 const change = buildEntryAction();
