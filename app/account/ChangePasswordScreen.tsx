@@ -1,5 +1,5 @@
 import { NewPasswordFields } from "../../components/account/NewPasswordFields";
-import { SubmitButton } from "../../components/office/SubmitButton";
+import { SubmitButton } from "../../components/ui/SubmitButton";
 import { Card } from "../../components/ui/Card";
 import { FormTextField } from "../../components/ui/FormTextField";
 import { Screen } from "../../components/ui/Screen";

@@ -1,7 +1,7 @@
 import KeyRound from "lucide-react-native/icons/key-round";
 import { NewPasswordFields } from "../../components/account/NewPasswordFields";
 import { WelcomeLayout } from "../../components/account/WelcomeLayout";
-import { SubmitButton } from "../../components/office/SubmitButton";
+import { SubmitButton } from "../../components/ui/SubmitButton";
 import { AppText } from "../../components/ui/AppText";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";

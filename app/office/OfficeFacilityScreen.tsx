@@ -1,7 +1,7 @@
 import { Controller } from "react-hook-form";
-import { DiscardGuard } from "../../components/office/DiscardGuard";
+import { DiscardGuard } from "../../components/ui/DiscardGuard";
 import { FormRadioGroup } from "../../components/office/formControls";
-import { SubmitButton } from "../../components/office/SubmitButton";
+import { SubmitButton } from "../../components/ui/SubmitButton";
 import { TimezoneField } from "../../components/office/TimezoneField";
 import { Card } from "../../components/ui/Card";
 import { FormTextField } from "../../components/ui/FormTextField";

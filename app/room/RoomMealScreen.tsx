@@ -1,6 +1,6 @@
 import { useState } from "react";
 import * as v from "valibot";
-import { DiscardGuard } from "../../components/office/DiscardGuard";
+import { DiscardGuard } from "../../components/ui/DiscardGuard";
 import { MealChoiceCard, type MealChoice } from "../../components/room/MealChoiceCard";
 import { MenuCard } from "../../components/room/MenuCard";
 import { RoomList } from "../../components/room/RoomList";

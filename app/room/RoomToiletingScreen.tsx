@@ -1,4 +1,4 @@
-import { DiscardGuard } from "../../components/office/DiscardGuard";
+import { DiscardGuard } from "../../components/ui/DiscardGuard";
 import { RoomList } from "../../components/room/RoomList";
 import { RoundButton } from "../../components/room/RoundButton";
 import { ToiletChoiceCard } from "../../components/room/ToiletChoiceCard";

@@ -1,5 +1,5 @@
 import Sun from "lucide-react-native/icons/sun";
-import { DiscardGuard } from "../../components/office/DiscardGuard";
+import { DiscardGuard } from "../../components/ui/DiscardGuard";
 import { RoomList } from "../../components/room/RoomList";
 import { SleeperCard, type SleeperState } from "../../components/sleep/SleeperCard";
 import { AppText } from "../../components/ui/AppText";

@@ -6,7 +6,7 @@ import { Button } from "../ui/Button";
 import { ErrorBanner } from "../ui/ErrorBanner";
 import { Sheet } from "../ui/Sheet";
 import { Row } from "../ui/Stack";
-import { SubmitButton, type FormSubmission } from "./SubmitButton";
+import { SubmitButton, type FormSubmission } from "../ui/SubmitButton";
 
 export interface SheetAction {
   label: string;

@@ -5,9 +5,9 @@ import { useOperation } from "../../../hooks/office/useOperation";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { Card } from "../../ui/Card";
 import { WEEKDAY_OPTIONS } from "../CheckboxChips";
-import { DiscardGuard } from "../DiscardGuard";
+import { DiscardGuard } from "../../ui/DiscardGuard";
 import { FormCheckboxChips } from "../formControls";
-import { SubmitButton } from "../SubmitButton";
+import { SubmitButton } from "../../ui/SubmitButton";
 
 export function OpeningDaysCard() {
   const { openWeekdays } = useWorkspace().facility;

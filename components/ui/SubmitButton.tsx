@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { AppText } from "../ui/AppText";
-import { Button } from "../ui/Button";
-import { ErrorBanner } from "../ui/ErrorBanner";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { ErrorBanner } from "./ErrorBanner";
 
 /** The part of `useSchemaForm`'s result that does not depend on the form's fields. */
 export interface FormSubmission {

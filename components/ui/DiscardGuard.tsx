@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useState } from "react";
-import { ConfirmSheet } from "../ui/ConfirmSheet";
+import { ConfirmSheet } from "./ConfirmSheet";
 
 /** While `isActive`, asks before the screen closes by its Back button, a swipe or Android's back key. */
 export function DiscardGuard({ isActive, onDiscard }: { isActive: boolean; onDiscard?(): void }) {
