@@ -54,6 +54,8 @@ test.each([
 test.each([
   ["None", ""],
   ["n/a", ""],
+  ["Nil known", ""],
+  ["None that we know of", ""],
   ["No nuts", "No nuts"],
 ])("the allergies %j are stored as %j", (text, expected) => {
   expect(v.parse(allergiesSchema, text)).toBe(expected);

@@ -65,7 +65,7 @@ export const classNameSchema = defineName("Enter the class’s name.", OFFICE_LI
 
 /** Answers such as "None" or "n/a", which would otherwise put an allergy warning on the child's tile. */
 export const NO_ALLERGY_PATTERN =
-  /^([-–—]*|0|n|no|false|nil|null|#?n\/?a|nk[df]?a|(none|no)( known| reported)?( allerg(y|ies))?)\.?$/i;
+  /^([-–—]*|0|n|false|null|#?n\/?a|not applicable|nk[df]?a|(none|no|nope|nil)( known| noted| reported| (that )?(we|i) know of)?( allerg(y|ies))?)\.?$/i;
 
 export const allergiesSchema = v.pipe(
   defineText(OFFICE_LIMITS.allergiesLength),

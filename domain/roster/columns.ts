@@ -1,82 +1,81 @@
 import { normalizeSpacing } from "../office/inputs";
-import { classifyHeading, type ChildField, type GuardianField } from "./headings";
+import { mapGuardianColumns, type GuardianColumns } from "./guardianColumns";
+import { classifyHeading, type ChildField } from "./headings";
 import type { Table } from "./tables";
 
-const MAX_GUARDIAN_COUNT = 2;
+/** On an enrolment form, the column after "Any allergies?" names them. */
+const DETAILS_HEADING_PATTERN = /^(if (yes|so)|please|details?$|specify|describe|which\W*$)/i;
 
-/** A bare "Phone" that follows one of these headings is not a guardian's. */
-const OTHER_PERSON_PATTERN =
-  /emergency|doctor|physician|p(a?)ediatrician|dentist|\bgp\b|authori[sz]ed|teacher/i;
+/** Matches headings joined by commas. A letter is a weekday only in such a run, since M and F are also sexes. */
+const WEEKDAY_LETTERS_PATTERN = /^m,tu?,w,(th?|r),f(,sa?(,su?)?)?(?=,|$)/i;
 
 export interface Column {
   index: number;
   heading: string;
 }
 
-export type ColumnsByField<TField extends string> = Partial<Record<TField, Column & { rank: number }>>;
+type ChildColumns = Partial<Record<ChildField, Column & { rank: number }>>;
 
 export interface ColumnMap {
-  child: ColumnsByField<ChildField>;
+  child: ChildColumns;
   /** Every allergy column is read, since some products keep food and medicine apart. */
   allergies: Column[];
   weekdays: Map<number, Column>;
-  guardians: ColumnsByField<GuardianField>[];
-}
-
-function assignColumn<TField extends string>(
-  columns: ColumnsByField<TField>,
-  { field, rank }: { field: TField; rank: number },
-  column: Column,
-): void {
-  if (rank < (columns[field]?.rank ?? Infinity)) columns[field] = { ...column, rank };
+  guardians: GuardianColumns[];
 }
 
 function listCells({ rows }: Table, index: number): string[] {
   return rows.map(({ cells }) => cells[index] ?? "").filter(Boolean);
 }
 
-export function mapColumns(table: Table): ColumnMap {
-  const columns: ColumnMap = { child: {}, allergies: [], weekdays: new Map(), guardians: [] };
-  const guardiansByKey = new Map<string, ColumnsByField<GuardianField>>();
-  // A phone heading that names no guardian belongs to the nearest person on its left.
-  let phoneOwnerKey: string | null = "1";
-
-  for (const [index, heading] of table.headings.entries()) {
-    const column = { index, heading: normalizeSpacing(heading) };
-    const meaning = classifyHeading(heading, listCells(table, index));
-    if (meaning === null) {
-      if (OTHER_PERSON_PATTERN.test(heading)) phoneOwnerKey = null;
-    } else if (meaning.subject === "weekday") {
-      columns.weekdays.set(meaning.weekday, column);
-    } else if (meaning.subject === "child") {
-      if (meaning.field === "allergies") columns.allergies.push(column);
-      else assignColumn(columns.child, meaning, column);
-    } else {
-      const unnumberedKey = guardiansByKey.get("1")?.[meaning.field] ? "2" : "1";
-      const key: string | null =
-        meaning.guardianKey ?? (meaning.field === "phone" ? phoneOwnerKey : unnumberedKey);
-      if (key === null) continue;
-      const guardianColumns = guardiansByKey.get(key) ?? {};
-      assignColumn(guardianColumns, meaning, column);
-      guardiansByKey.set(key, guardianColumns);
-      phoneOwnerKey = key;
-    }
-  }
-  // "Mother" and "Father" have no number, so they stay in file order ahead of numbered guardians.
-  const guardians = [...guardiansByKey]
-    .sort(([firstKey], [secondKey]) => (Number(firstKey) || 0) - (Number(secondKey) || 0))
-    .map(([, guardianColumns]) => guardianColumns);
-  return { ...columns, guardians: guardians.slice(0, MAX_GUARDIAN_COUNT) };
+function mapWeekdayLetters(columns: Column[]): Map<number, Column> {
+  const fromMonday = columns.slice(columns.map(({ heading }) => heading.toLowerCase()).lastIndexOf("m"));
+  const letters = WEEKDAY_LETTERS_PATTERN.exec(fromMonday.map(({ heading }) => heading).join())?.[0];
+  const dayCount = letters?.split(",").length ?? 0;
+  return new Map(fromMonday.slice(0, dayCount).map((column, index) => [index + 1, column]));
 }
 
-export function listIgnoredColumns(
-  table: Table,
-  { child, allergies, weekdays, guardians }: ColumnMap,
-): string[] {
-  const personColumns = [child, ...guardians].flatMap((columns) => Object.values(columns));
-  const usedIndexes = new Set(
-    [...personColumns, ...allergies, ...weekdays.values()].map(({ index }) => index),
-  );
+/** A whole name beside a split name can be the parent's, so only the one with the lower rank is kept. */
+function removeOutrankedNames(columns: ChildColumns): ChildColumns {
+  const { name, firstName, lastName, ...otherColumns } = columns;
+  if (!name || !firstName || !lastName) return columns;
+  return name.rank < firstName.rank ? { ...otherColumns, name } : { ...otherColumns, firstName, lastName };
+}
+
+export function mapColumns(table: Table): ColumnMap {
+  const classifiedColumns = table.headings.map((heading, index) => ({
+    column: { index, heading: normalizeSpacing(heading) },
+    meaning: classifyHeading(heading, listCells(table, index)),
+  }));
+  const child: ChildColumns = {};
+  const allergies: Column[] = [];
+  const weekdays = mapWeekdayLetters(classifiedColumns.map(({ column }) => column));
+
+  for (const { column, meaning } of classifiedColumns) {
+    const followsAllergies = allergies.at(-1)?.index === column.index - 1;
+    if (meaning === null && followsAllergies && DETAILS_HEADING_PATTERN.test(column.heading))
+      allergies.push(column);
+    if (meaning?.subject === "weekday") weekdays.set(meaning.weekday, column);
+    if (meaning?.subject !== "child") continue;
+    const { field, rank } = meaning;
+    if (field === "allergies") allergies.push(column);
+    else if (rank < (child[field]?.rank ?? Infinity)) child[field] = { ...column, rank };
+  }
+  return {
+    child: removeOutrankedNames(child),
+    allergies,
+    weekdays,
+    guardians: mapGuardianColumns(classifiedColumns),
+  };
+}
+
+export function listUsedColumns({ child, allergies, weekdays, guardians }: ColumnMap): Column[] {
+  const personColumns = [child, ...guardians].flatMap((columns): Column[] => Object.values(columns));
+  return [...new Set([...personColumns, ...allergies, ...weekdays.values()])];
+}
+
+export function listIgnoredColumns(table: Table, columns: ColumnMap): string[] {
+  const usedIndexes = new Set(listUsedColumns(columns).map(({ index }) => index));
   return table.headings.flatMap((heading, index) => {
     if (usedIndexes.has(index)) return [];
     if (heading) return [normalizeSpacing(heading)];

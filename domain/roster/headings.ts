@@ -1,15 +1,19 @@
 import { findWeekday } from "./weekdayText";
 
-export type NameField = "name" | "firstName" | "lastName";
-export type GuardianField = NameField | "phone";
+export const NAME_FIELDS = ["name", "firstName", "lastName"] as const;
+/** In order of preference. */
+export const PHONE_FIELDS = ["mobilePhone", "phone", "homePhone", "workPhone"] as const;
+
+type NameField = (typeof NAME_FIELDS)[number];
+export type GuardianField = NameField | (typeof PHONE_FIELDS)[number] | "relationship";
 export type ChildField =
   NameField | "className" | "birthDate" | "allergies" | "status" | "days" | "hours" | "arrival" | "departure";
 
-/** Of two columns for one field, the one with the lower `rank` is read. */
+/** Of two columns for one field of the child, the one with the lower `rank` is read. */
 export type HeadingMeaning =
   | { subject: "child"; field: ChildField; rank: number }
   | { subject: "weekday"; weekday: number }
-  | { subject: "guardian"; field: GuardianField; rank: number; guardianKey: string | null };
+  | { subject: "guardian"; field: GuardianField; guardianKey: string | null };
 
 /** A heading with several meanings, such as "Start", counts only if one of its cells matches `cellPattern`. */
 type HeadingRule<TField> = [field: TField, keyPattern: string, cellPattern?: RegExp];
@@ -26,24 +30,25 @@ const LAST_NAME = "(legal)?((last|family|sur|l)name|last)";
 const BIRTH_DATE = "(birthdate|birthday|dateofbirth|dob|born|bday)([dmy]{3,8})?";
 const USUAL = "(usual|expected|scheduled|booked|regular|normal|enrolled|attendance|care)?";
 const NUMBER = "(numbers?|num|no)?";
+const PHONE = `(phone|telephone|tel)${NUMBER}`;
 
 /** A rule's position is its rank. "Child first name" beats "First name", which on an enrolment form is the parent's. */
 const CHILD_RULES: HeadingRule<ChildField>[] = [
   ["name", `${CHILD}(full|legal)?names?|(full)?name(of|ofthe)?${CHILD}`],
   ["name", CHILD, NAME_CELL],
-  ["name", "(full|legal)?names?|last(name)?first(name)?|first(name)?(and)?last(name)?"],
-  ["name", CHILD],
   ["firstName", `${CHILD}(name)?${FIRST_NAME}`],
   ["firstName", `(name)?${FIRST_NAME}`],
   ["lastName", `${CHILD}(name)?${LAST_NAME}`],
   ["lastName", `(name)?${LAST_NAME}`],
+  ["name", "(full|legal)?names?|last(name)?first(name)?|first(name)?(and)?last(name)?"],
+  ["name", CHILD],
   ["className", `(${CHILD}|current|primary|assigned)?(class(es)?|classrooms?|homeroom)(name)?`],
   ["className", `(${CHILD}|current|primary|assigned)?rooms?(name)?`],
   ["className", "(class|age)?group(name)?|room(number|no)"],
   ["className", "program(me)?|grade"],
   ["birthDate", `${CHILD}${BIRTH_DATE}`],
   ["birthDate", BIRTH_DATE],
-  ["allergies", ".*allerg.*"],
+  ["allergies", "(?!.*date$).*(allerg|intoleran).*"],
   ["status", `(${CHILD}|enroll?ment)?status`],
   ["days", `${USUAL}(week)?days(attending|attended|enrolled|booked|ofweek|oftheweek|andtimes|times)?`],
   ["days", `(weekly)?${USUAL}(schedule|sessions?|attendance|attends|day)`, DAYS_CELL],
@@ -57,15 +62,18 @@ const CHILD_RULES: HeadingRule<ChildField>[] = [
   ["hours", `${USUAL}(hours|times?|schedule|sessions?)`, TIME_RANGE_CELL],
 ];
 
-const PHONE_RULES: HeadingRule<GuardianField>[] = [
-  ["phone", `(mobile|cell)(phone)?${NUMBER}`],
-  ["phone", `(primary|main|contact)?(phone|telephone|tel)${NUMBER}|contact(number|no)`],
-  ["phone", `(home|work|daytime)(phone|telephone|tel)${NUMBER}`],
+/** These need no role in their heading. */
+const CONTACT_RULES: HeadingRule<GuardianField>[] = [
+  ["mobilePhone", `(mobile|cell)(phone)?${NUMBER}`],
+  ["phone", `(primary|main|contact)?${PHONE}|contact(number|no)`],
+  ["homePhone", `home${PHONE}`],
+  ["workPhone", `(work|daytime)${PHONE}`],
+  ["relationship", `relation(ship)?(to(the)?${CHILD})?`],
 ];
 
 /** These match what remains of a key after its role, so an empty pattern is the role alone, as in "Mother". */
 const GUARDIAN_RULES: HeadingRule<GuardianField>[] = [
-  ...PHONE_RULES,
+  ...CONTACT_RULES,
   ["phone", "contact|number|no|", PHONE_CELL],
   ["name", "(full)?names?"],
   ["name", "", NAME_CELL],
@@ -92,7 +100,7 @@ function createRuleMatcher<TField>(rules: HeadingRule<TField>[]) {
 }
 
 const matchChildRule = createRuleMatcher(CHILD_RULES);
-const matchPhoneRule = createRuleMatcher(PHONE_RULES);
+const matchContactRule = createRuleMatcher(CONTACT_RULES);
 const matchGuardianRule = createRuleMatcher(GUARDIAN_RULES);
 
 function classifyKey(key: string, cells: string[]): HeadingMeaning | null {
@@ -103,8 +111,8 @@ function classifyKey(key: string, cells: string[]): HeadingMeaning | null {
 
   const [role = "", first, second, mother, father] = ROLE_PATTERN.exec(key) ?? [];
   const remainder = key.replace(role, "");
-  const guardianMatch = (role ? matchGuardianRule : matchPhoneRule)(
-    remainder.replace(/\d|of\d?$/, ""),
+  const guardianMatch = (role ? matchGuardianRule : matchContactRule)(
+    remainder.replace(/\d|of\d?$/g, ""),
     cells,
   );
   if (!guardianMatch) return null;
@@ -131,4 +139,9 @@ export function classifyHeading(heading: string, cells: string[] = []): HeadingM
 /** The child field that `text` names when read as a heading. */
 export function findChildField(text: string): ChildField | undefined {
   return matchChildRule(getHeadingKey(text.replace(/[([].*/s, "")), [])?.field;
+}
+
+export function isNameHeading(cell: string): boolean {
+  const field = findChildField(cell);
+  return field === "name" || field === "firstName";
 }

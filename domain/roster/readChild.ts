@@ -1,24 +1,22 @@
-import * as v from "valibot";
-import { NO_ALLERGY_PATTERN, normalizeSpacing, OFFICE_LIMITS, phoneSchema } from "../office/inputs";
+import { NO_ALLERGY_PATTERN, normalizeSpacing, OFFICE_LIMITS } from "../office/inputs";
 import type { LocalDate } from "../schemas";
-import type { Column, ColumnMap, ColumnsByField } from "./columns";
+import { listUsedColumns, type Column, type ColumnMap } from "./columns";
 import { listPossibleDates, YEAR_LAST_ORDERS } from "./dateOrder";
 import { formatBirthDate, type DateOrder } from "./dateText";
-import type { GuardianField } from "./headings";
 import { joinName, putFirstNameFirst } from "./nameText";
+import { readGuardians } from "./readGuardians";
 import { readSchedule } from "./readSchedule";
-import type { RosterChild, RosterGuardian, RowLocation } from "./rosterFile";
+import type { RosterChild, RowLocation } from "./rosterFile";
 import type { RowReader } from "./rowReader";
 import { TICK_PATTERN } from "./scheduleText";
 
 /** Anything earlier is a typing mistake, a parent's birth date or an export's stand-in for no date. */
 const EARLIEST_BIRTH_DATE = "1990-01-01";
 
-const GENERAL_ALLERGY_HEADING_PATTERN = /^(has|any|known)?[ _]?allerg[a-z]*\W*(y\w*\/n\w*\W*)?$/i;
+const GENERAL_ALLERGY_HEADING_PATTERN = /(^|\b(has|have|any|known)[ _]?)allerg[a-z]*\W*(y\w*\/n\w*\W*)?$/i;
 const NOT_ENROLLED_PATTERN =
   /withdrawn|inactive|graduated|left|archived|removed|wait|prospect|(un|dis|not )enrolled/i;
-const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
-const TWO_FULL_NAMES_PATTERN = /^\S+ [^,]+, ?\S+ \S/;
+const DITTO_PATTERN = /^(["“”〃]|''|ditto|same|(same )?as above|see above|same as .+)$/i;
 
 export interface DateContext {
   orders: DateOrder[];
@@ -54,32 +52,9 @@ function listAllergyLines(cell: string, heading: string): string[] {
 
 function readAllergies({ cells }: RowReader, columns: Column[]): string {
   const lines = columns.flatMap(({ index, heading }) => listAllergyLines(cells[index] ?? "", heading));
-  return [...new Set(lines.filter((line) => !NO_ALLERGY_PATTERN.test(line)))].join(", ");
-}
-
-function parsePhone(text: string): string | null {
-  // A column that was once numeric leaves ".0" behind, and people label a number as in "555 0101 (cell)".
-  const number = text.replace(/^(\d+)\.0+$/, "$1").replace(/\(?\b(cell|mobile|home|work|tel)\b[.:)]*/i, "");
-  const parsed = v.safeParse(phoneSchema, number);
-  return parsed.success ? parsed.output : null;
-}
-
-function readGuardian(reader: RowReader, columns: ColumnsByField<GuardianField>): RosterGuardian[] {
-  const wholeName = reader.getValue(columns.name);
-  const name = joinName(
-    TWO_FULL_NAMES_PATTERN.test(wholeName) ? wholeName : putFirstNameFirst(wholeName),
-    reader.getValue(columns.firstName),
-    reader.getValue(columns.lastName),
-  );
-  reader.checkLength("guardian’s name", name, OFFICE_LIMITS.nameLength);
-  const phone = reader.parseCell(
-    columns.phone,
-    parsePhone,
-    SCIENTIFIC_NOTATION_PATTERN.test(reader.getValue(columns.phone))
-      ? "has lost digits in Excel. Format the column as Text and type the number again."
-      : "is not one phone number. Write it like 020 7946 0123.",
-  );
-  return name || phone ? [{ name: name || null, phone }] : [];
+  const allergies = [...new Set(lines.filter((line) => !NO_ALLERGY_PATTERN.test(line)))];
+  // A bare "Yes" is kept only where no other column names the allergen.
+  return allergies.filter((line) => !TICK_PATTERN.test(line)).join(", ") || allergies.join(", ");
 }
 
 /** The result is valid only if `reader.problems` stays empty. `sheetName` is the class when no column holds it. */
@@ -91,7 +66,7 @@ export function readChild(
 ): Omit<RosterChild, keyof RowLocation> {
   const { child } = columns;
   const name = joinName(
-    putFirstNameFirst(reader.getText(child.name)),
+    putFirstNameFirst(reader.getValue(child.name)),
     reader.getText(child.firstName),
     reader.getText(child.lastName),
   );
@@ -104,12 +79,16 @@ export function readChild(
   reader.checkLength("allergies", allergies, OFFICE_LIMITS.allergiesLength);
   if (child.status && NOT_ENROLLED_PATTERN.test(reader.getText(child.status)))
     reader.reportCell(child.status, "means that this child does not attend, so they are left out.");
+  for (const column of listUsedColumns(columns)) {
+    if (DITTO_PATTERN.test(reader.cells[column.index] ?? ""))
+      reader.reportCell(column, "refers to another row. Write it out in full.");
+  }
   return {
     name,
     className,
     birthDate: readBirthDate(reader, child.birthDate, dateContext),
     allergies,
     ...readSchedule(reader, columns),
-    guardians: columns.guardians.flatMap((guardianColumns) => readGuardian(reader, guardianColumns)),
+    guardians: readGuardians(reader, columns.guardians),
   };
 }

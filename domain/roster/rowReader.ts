@@ -2,7 +2,7 @@ import { normalizeSpacing } from "../office/inputs";
 import type { Column } from "./columns";
 
 /** What people and exports write in a cell that has no value. */
-const PLACEHOLDER_PATTERN = /^([-–—.?]+|#?n\/a|n\.a\.|none|null|unknown|tb[acd])$/i;
+const PLACEHOLDER_PATTERN = /^([-–—.?]+|#?n\/a|n\.a\.|none|null|unknown|vacant|tb[acd])$/i;
 const MAX_QUOTED_LENGTH = 40;
 
 /** Reads the cells of one row and collects what is wrong with them, so that one pass reports every fault. */

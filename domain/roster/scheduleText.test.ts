@@ -58,3 +58,7 @@ test.each(["Mon 8:00-12:00; Tue-Wed 9-5", "Monday (8am - 12pm), Tuesday and Wedn
     ]);
   },
 );
+
+test.each(["Mon am, Wed pm", "Monday (full day), Wednesday mornings"])("the sessions %s are days", (text) => {
+  expect(parseSchedule(text)).toEqual(buildSchedule(null, null, [1, 3]));
+});

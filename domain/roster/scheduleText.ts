@@ -20,6 +20,7 @@ const TIME = String.raw`\d[\d:.h]{0,7}(?: ?[ap]\.?m?\.?(?![a-z]))?`;
 const TIME_RANGE_PATTERN = new RegExp(String.raw`(${TIME} ?(?:[-–—~]|to|until) ?${TIME})`, "i");
 export const TICK_PATTERN = /^(x|y|yes|true|1|[✓✔☑✅√•●○]\uFE0F?)$/i;
 const SESSION_PATTERN = /^(am|pm|(full|half|all)( day)?|fd|hd)$/i;
+const SESSION_SUFFIX_PATTERN = /\b(am|pm|mornings?|afternoons?|(full|half|all) days?)\b/gi;
 const DOES_NOT_ATTEND_PATTERN = /^(n|no|false|0|off)$/i;
 
 export function parseTime(text: string, field: keyof Hours): TimeOfDay | null {
@@ -39,13 +40,13 @@ export function parseHours(text: string): Hours | null {
   return expectedIn && expectedOut && rest.length === 0 ? { expectedIn, expectedOut } : null;
 }
 
-/** Parses days with or without hours: `Mon-Fri`, `MWF 8-5` or `Mon 8:00-12:00; Tue-Thu 8:00-17:00`. */
+/** Parses days with or without hours: `Mon-Fri`, `Mon am`, `MWF 8-5` or `Mon 8:00-12:00; Tue-Thu 8:00-17:00`. */
 export function parseSchedule(text: string): ScheduleDay[] | null {
   // The pattern captures, so the parts alternate between days and hours.
   const parts = text.split(TIME_RANGE_PATTERN);
   const schedule: ScheduleDay[] = [];
   for (let index = 0; index < parts.length; index += 2) {
-    const daysText = (parts[index] ?? "").replace(/[():]/g, " ");
+    const daysText = (parts[index] ?? "").replace(SESSION_SUFFIX_PATTERN, "").replace(/[():]/g, " ");
     const hoursText = parts[index + 1];
     if (index > 0 && hoursText === undefined && !/\w/.test(daysText)) break;
     const weekdays = parseWeekdays(daysText);

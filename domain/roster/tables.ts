@@ -1,4 +1,5 @@
-import { findChildField } from "./headings";
+import { joinGroupedHeadings } from "./groupedHeadings";
+import { findChildField, isNameHeading } from "./headings";
 import type { Sheet } from "./rosterFile";
 
 /** How many non-empty rows are searched for the headings. */
@@ -30,11 +31,6 @@ function unwrapCell(cell: string): string {
     .trim()
     .replace(/^="(.*)"$/, "$1")
     .replace(/^'(?=[=+\-@\d])/, "");
-}
-
-function isNameHeading(cell: string): boolean {
-  const field = findChildField(cell);
-  return field === "name" || field === "firstName";
 }
 
 function isClassHeading(cell: string): boolean {
@@ -79,8 +75,9 @@ export function listFilledRows(sheet: Sheet): TableRow[] {
   });
 }
 
-/** Splits `rows` at each row of headings, and drops title and summary rows. Empty when no column holds names. */
-export function findTables(rows: TableRow[]): Table[] {
+/** Splits `filledRows` at each row of headings, and drops title and summary rows. Empty when no column holds names. */
+export function findTables(filledRows: TableRow[]): Table[] {
+  const rows = joinGroupedHeadings(filledRows);
   const headingRow = findHeadingRow(rows);
   if (!headingRow) return [];
   let table = createTable(headingRow);
