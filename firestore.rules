@@ -76,6 +76,10 @@ service cloud.firestore {
       return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
     }
 
+    function isTimeOfDay(value) {
+      return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+    }
+
     // A time fixed on a device. It can be old, after an offline spell, but at most 5 minutes ahead.
     function isDeviceTime(value) {
       return value is timestamp && value <= request.time + duration.value(5, 'm');
@@ -141,13 +145,22 @@ service cloud.firestore {
       }
 
       function isOptionalTime(value) {
-        return value == null || (value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]'));
+        return value == null || isTimeOfDay(value);
+      }
+
+      // The midnight job leaves an existing day alone, so one made in advance would decide that day's register.
+      // A day lasts at most 25 hours. A date outside `dayEnds` is past or far ahead, which its UTC start tells apart.
+      function hasDayBegun(date) {
+        let parts = date.split('-');
+        let utcStart = timestamp.date(int(parts[0]), int(parts[1]), int(parts[2]));
+        return isDeviceTime(getFacility().dayEnds.get(date, utcStart) - duration.value(25, 'h'));
       }
 
       function isValidNewDay(day, child) {
         return hasExactKeys(day, ['id', 'childId', 'childName', 'classId', 'date', 'booked', 'expectedIn', 'expectedOut',
             'status', 'arrivedAt', 'departedAt', 'collectedBy', 'earlierVisits', 'absenceReason', 'pickupNote', 'history'])
           && isLocalDate(day.date)
+          && hasDayBegun(day.date)
           && day.id == dayId
           && dayId == day.childId + '_' + day.date
           && day.classId == child.classId
@@ -225,10 +238,6 @@ service cloud.firestore {
 
     // The owner is the guardian who wrote it. Each write renews `sentAt`, which makes the entry unread again.
     match /parentEntries/{entryId} {
-      function isTimeOfDay(value) {
-        return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
-      }
-
       function isOptionalSleep(sleep) {
         return sleep == null || (hasExactKeys(sleep, ['from', 'to']) && isTimeOfDay(sleep.from) && isTimeOfDay(sleep.to));
       }

@@ -1,7 +1,7 @@
 import { createMissingDaysOperation } from "../../domain/attendance/operations";
 import { callOperation } from "../../lib/firebase/callOperation";
 import { replayAction } from "../../lib/queue/replayAction";
-import { buildAttendanceAction } from "../builders/attendance";
+import { buildAttendanceAction, buildAttendanceDay } from "../builders/attendance";
 import { replayUntilSettled } from "../support/replayUntilSettled";
 import {
   buildAccessTable,
@@ -15,10 +15,12 @@ import { createTestFacility } from "../support/testFacility";
 let facility;
 let dayPath;
 
-beforeEach(async () => {
+beforeAll(async () => {
   facility = await createTestFacility();
   dayPath = `attendance/amara_${facility.today}`;
 });
+
+beforeEach(() => facility.mergeDocument(dayPath, buildAttendanceDay({ date: facility.today })));
 
 afterEach(closeClients);
 

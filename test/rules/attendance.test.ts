@@ -1,4 +1,5 @@
 import { arrayUnion, deleteDoc, getDoc, setDoc, updateDoc } from "firebase/firestore";
+import { addDays } from "../../domain/time/zonedTime";
 import { buildAttendanceDay } from "../builders/attendance";
 import { buildAccessTable, getAccess } from "../support/testClient";
 import { createTestFacility } from "../support/testFacility";
@@ -9,10 +10,12 @@ const CLASS_TEAM = ["owner", "class colleague", "admin"];
 let facility;
 let dayPath;
 
-beforeEach(async () => {
+beforeAll(async () => {
   facility = await createTestFacility();
   dayPath = `attendance/amara_${facility.today}`;
 });
+
+beforeEach(() => facility.mergeDocument(dayPath, buildAttendanceDay({ date: facility.today })));
 
 function buildLine(uid, overrides = {}) {
   return { id: "line", at: new Date(), by: uid, change: "Arrived", intent: "arrive", ...overrides };
@@ -34,20 +37,29 @@ test.each(buildAccessTable(...CLASS_TEAM))("%s stamping an arrival is %s", async
   expect(await getAccess(updateDoc(getDocument(dayPath), buildArrival(uid)))).toBe(expected);
 });
 
-test.each(buildAccessTable(...CLASS_TEAM))("%s creating a missing day is %s", async (kind, expected) => {
+async function createMissingDay(kind, overrides) {
   const { uid, getDocument } = openAs(facility, kind);
-  const day = buildAttendanceDay({ date: "2026-01-05" });
-  expect(await getAccess(setDoc(getDocument(`attendance/${day.id}`), { ...day, ...buildArrival(uid) }))).toBe(
-    expected,
-  );
+  const day = buildAttendanceDay({ date: facility.today, ...overrides });
+  await facility.deleteDocument(`attendance/${day.id}`);
+  return setDoc(getDocument(`attendance/${day.id}`), { ...day, ...buildArrival(uid) });
+}
+
+test.each(buildAccessTable(...CLASS_TEAM))("%s creating a missing day is %s", async (kind, expected) => {
+  expect(await getAccess(createMissingDay(kind, {}))).toBe(expected);
+});
+
+test.each([
+  [-400, "allowed"],
+  [-1, "allowed"],
+  [1, "refused"],
+  [400, "refused"],
+])("creating the day %i days from today is %s", async (dayCount, expected) => {
+  const date = addDays(facility.today, dayCount);
+  expect(await getAccess(createMissingDay("owner", { date }))).toBe(expected);
 });
 
 test("a teacher cannot create a day that files another class's child under their own", async () => {
-  const { uid, getDocument } = openAs(facility, "other class");
-  const day = buildAttendanceDay({ date: "2026-01-05", classId: "wrens" });
-  expect(await getAccess(setDoc(getDocument(`attendance/${day.id}`), { ...day, ...buildArrival(uid) }))).toBe(
-    "refused",
-  );
+  expect(await getAccess(createMissingDay("other class", { classId: "wrens" }))).toBe("refused");
 });
 
 test("an admin cannot delete a day", async () => {
