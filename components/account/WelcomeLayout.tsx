@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { SPACING } from "../../constants/theme";
 import { AppText } from "../ui/AppText";
+import { FormScrollView } from "../ui/FormScrollView";
 import { Gradient } from "../ui/Gradient";
 import { Logo } from "../ui/Logo";
 import { Column } from "../ui/Stack";
@@ -13,7 +14,7 @@ export function WelcomeLayout({ children }: { children: ReactNode }) {
     <Gradient style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SafeAreaView style={styles.fill}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FormScrollView contentContainerStyle={styles.content}>
             <Column gap="small" style={styles.brand}>
               <Logo />
               <AppText role="heading" variant="display" color="onSolid">
@@ -22,7 +23,7 @@ export function WelcomeLayout({ children }: { children: ReactNode }) {
               <AppText color="onSolid">The day’s care, in one place</AppText>
             </Column>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </SafeAreaView>
       </KeyboardAvoidingView>
     </Gradient>

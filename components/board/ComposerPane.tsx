@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import SquarePen from "lucide-react-native/icons/square-pen";
 import { LAYOUT, SPACING } from "../../constants/theme";
 import { Card } from "../ui/Card";
+import { FormScrollView } from "../ui/FormScrollView";
 import { PostComposer } from "./PostComposer";
 import { PublishButton } from "./PublishButton";
 
@@ -9,9 +10,9 @@ import { PublishButton } from "./PublishButton";
 export function ComposerPane({ onPublished }: { onPublished(postId: string): void }) {
   return (
     <Card title="New post" icon={SquarePen} style={styles.pane}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <FormScrollView>
         <PostComposer />
-      </ScrollView>
+      </FormScrollView>
       <PublishButton onPublished={onPublished} />
     </Card>
   );

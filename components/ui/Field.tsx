@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { AppText } from "./AppText";
 import { Column } from "./Stack";
 
@@ -21,6 +22,7 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <Column gap="tiny" style={style}>
       {!hidesLabel && (

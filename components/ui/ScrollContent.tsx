@@ -1,16 +1,14 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { LAYOUT, SPACING } from "../../constants/theme";
+import { FormScrollView } from "./FormScrollView";
 
 /** A scrolling column of cards, at a readable width unless `isWide`. */
 export function ScrollContent({ isWide, children }: { isWide?: boolean; children: ReactNode }) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, !isWide && styles.readable]}
-    >
+    <FormScrollView contentContainerStyle={[styles.content, !isWide && styles.readable]}>
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

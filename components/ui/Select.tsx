@@ -94,6 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.fill,
   },
   activeFace: { borderColor: colors.primary },
-  overlay: { position: "absolute", width: "100%", height: "100%", opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  overlay: { position: "absolute", width: "100%", height: "100%", opacity: 0.01 },
   wheelItem: { color: colors.text },
 }));

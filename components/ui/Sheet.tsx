@@ -1,11 +1,12 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACING } from "../../constants/theme";
 import { createThemedStyles } from "../../hooks/useActiveTheme";
 import { useIsTablet } from "../../hooks/useIsTablet";
 import { AppText } from "./AppText";
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
 
@@ -24,6 +25,11 @@ export function Sheet({ title, onClose, footer, ignoresBackdrop, children }: She
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const safeArea = {
+    paddingBottom: Math.max(insets.bottom, SPACING.gutter),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <Modal
       transparent
@@ -43,22 +49,14 @@ export function Sheet({ title, onClose, footer, ignoresBackdrop, children }: She
         behavior="padding"
         style={[styles.frame, isTablet && styles.centredFrame, { paddingTop: insets.top + SPACING.gutter }]}
       >
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            isTablet ? styles.dialog : { paddingBottom: Math.max(insets.bottom, SPACING.gutter) },
-          ]}
-        >
+        <View onAccessibilityEscape={onClose} style={[styles.sheet, isTablet ? styles.dialog : safeArea]}>
           <Row style={styles.titleRow}>
             <AppText variant="title" role="heading" style={styles.title}>
               {title}
             </AppText>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           {footer !== undefined && (
             <Column gap="small" style={styles.footer}>
               {footer}

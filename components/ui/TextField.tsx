@@ -5,6 +5,7 @@ import { Platform, TextInput, View, type TextInputProps } from "react-native";
 import { INPUT_FONT_SIZE, LAYOUT, RADIUS, SPACING } from "../../constants/theme";
 import { createThemedStyles, useActiveTheme } from "../../hooks/useActiveTheme";
 import { Field, type FieldProps } from "./Field";
+import { useFieldReveal } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 
 const NO_CORRECTION = { autoCapitalize: "none", autoCorrect: false } as const;
@@ -49,9 +50,10 @@ export function TextField({
   const { colors } = useActiveTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const frame = useFieldReveal(isFocused);
   return (
     <Field label={label} hidesLabel={hidesLabel} hint={hint} error={error} style={style}>
-      <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+      <View ref={frame} style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
