@@ -10,9 +10,11 @@ import { DARK_THEME, SPACING } from "../../constants/theme";
 import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Stack";
+import { ViewerGestures } from "./ViewerGestures";
 import { ZoomableImage } from "./ZoomableImage";
 
 const ZOOM_SCALE = 2.5;
+const MAX_SCALE = 4;
 
 interface ImageViewerProps {
   paths: string[];
@@ -24,17 +26,26 @@ interface ImageViewerProps {
 export function ImageViewer({ paths, initialPath, onClose }: ImageViewerProps) {
   const insets = useSafeAreaInsets();
   const [path, setPath] = useState(initialPath);
-  const [zoomedPath, setZoomedPath] = useState<string | null>(null);
-  const isZoomed = zoomedPath === path;
+  const [scale, setScale] = useState(1);
+  const isZoomed = scale > 1;
   const index = paths.indexOf(path);
   const title = paths.length > 1 && index >= 0 ? `Photo ${index + 1} of ${paths.length}` : "Photo";
-  const stepImage = (step: number) => setPath(paths.at((index + step) % paths.length) ?? path);
+  const toggleZoom = () => setScale(isZoomed ? 1 : ZOOM_SCALE);
   const safeArea = {
     paddingTop: insets.top,
     paddingRight: insets.right,
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
   };
+
+  function multiplyScale(factor: number): void {
+    setScale((current) => Math.min(Math.max(1, current * factor), MAX_SCALE));
+  }
+
+  function stepImage(step: number): void {
+    setPath(paths.at((index + step) % paths.length) ?? path);
+    setScale(1);
+  }
 
   return (
     <Modal
@@ -54,10 +65,17 @@ export function ImageViewer({ paths, initialPath, onClose }: ImageViewerProps) {
             variant="header"
             icon={isZoomed ? ZoomOut : ZoomIn}
             label={isZoomed ? "Zoom out" : "Zoom in"}
-            onPress={() => setZoomedPath(isZoomed ? null : path)}
+            onPress={toggleZoom}
           />
         </Row>
-        <ZoomableImage key={path} path={path} name={title} scale={isZoomed ? ZOOM_SCALE : 1} />
+        <ViewerGestures
+          isZoomed={isZoomed}
+          onPinch={multiplyScale}
+          onDoubleTap={toggleZoom}
+          onSwipe={stepImage}
+        >
+          <ZoomableImage key={path} path={path} name={title} scale={scale} />
+        </ViewerGestures>
         {paths.length > 1 && (
           <Row gap="large" style={styles.toolbar}>
             <IconButton

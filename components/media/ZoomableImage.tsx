@@ -35,6 +35,7 @@ export function ZoomableImage({ path, name, scale }: { path: string; name: strin
       {uri !== null && (
         <ScrollView
           ref={verticalScroll}
+          scrollEnabled={scale > 1}
           tabIndex={0}
           style={StyleSheet.absoluteFill}
           contentContainerStyle={styles.column}
@@ -42,6 +43,7 @@ export function ZoomableImage({ path, name, scale }: { path: string; name: strin
           <ScrollView
             ref={horizontalScroll}
             horizontal
+            scrollEnabled={scale > 1}
             tabIndex={0}
             onContentSizeChange={centreImage}
             contentContainerStyle={styles.row}
