@@ -32,18 +32,23 @@ export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps 
 
   if (!isRail)
     return (
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
         {buttons}
       </View>
     );
   return (
-    <View
-      style={[
-        styles.rail,
-        { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left, paddingTop: insets.top },
-      ]}
-    >
-      <ScrollView showsVerticalScrollIndicator={false}>
+    <View style={[styles.rail, { width: RAIL_WIDTH + insets.left }]}>
+      <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      <ScrollView
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingLeft: insets.left, paddingBottom: insets.bottom }}
+      >
         <View role="tablist" style={styles.railContent}>
           {buttons}
         </View>
@@ -56,5 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: { flexDirection: "row", borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   barButton: { flex: 1 },
   rail: { borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  // The status bar's text is white, and the clock sits above the rail. The margin covers the rail's border.
+  statusBarBackground: { marginRight: -1, backgroundColor: colors.gradientStart },
   railContent: { gap: SPACING.small, paddingVertical: SPACING.gutter },
 }));

@@ -58,6 +58,7 @@ export function ReadStatusList({ rows, header, onExpand }: ReadStatusListProps) 
       getItemType={({ type }) => type}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.row}
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );
