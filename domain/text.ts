@@ -1,3 +1,6 @@
+/** Shared, because on Hermes each `localeCompare` call builds a platform collator. */
+const NAME_COLLATOR = new Intl.Collator();
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
@@ -13,5 +16,5 @@ export function getInitials(name: string): string {
 }
 
 export function sortByName<TItem extends { name: string }>(items: readonly TItem[]): TItem[] {
-  return [...items].sort((first, second) => first.name.localeCompare(second.name));
+  return [...items].sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
 }

@@ -1,9 +1,20 @@
+import { IANAZone } from "luxon";
 import { getDateInZone, getDayEndInZone, getInstantInZone, getTimeInZone } from "./zonedTime";
+
+afterEach(() => jest.restoreAllMocks());
 
 test("an instant is filed under the facility's date and time", () => {
   const instant = new Date("2027-01-08T01:30:00Z");
   expect(getDateInZone(instant, "America/Los_Angeles")).toBe("2027-01-07");
   expect(getTimeInZone(instant, "America/Los_Angeles")).toBe("17:30");
+});
+
+test.each([
+  ["Europe/Kyiv", "03:30"],
+  ["Asia/Kolkata", "07:00"],
+])("%s works on a device that knows only its former name", (timezone, expected) => {
+  jest.spyOn(IANAZone, "isValidZone").mockImplementation((name) => name !== timezone);
+  expect(getTimeInZone(new Date("2027-01-08T01:30:00Z"), timezone)).toBe(expected);
 });
 
 test("a time that occurs twice resolves to its first occurrence", () => {

@@ -6,8 +6,21 @@ export const MINUTE_MS = 60_000;
 // A fixed locale keeps digits and the calendar the same on every device.
 const LOCALE = "en-US";
 
+/** Hermes takes its zone names from the operating system, which may know a renamed zone only by its former name. */
+const FORMER_ZONE_NAMES: Record<string, string> = {
+  "America/Nuuk": "America/Godthab",
+  "Asia/Kolkata": "Asia/Calcutta",
+  "Asia/Yangon": "Asia/Rangoon",
+  "Europe/Kyiv": "Europe/Kiev",
+  "Pacific/Kanton": "Pacific/Enderbury",
+};
+
+function resolveZoneName(timezone: string): string {
+  return FORMER_ZONE_NAMES[timezone] ?? timezone;
+}
+
 function convertInstant(instant: Date, timezone: string): DateTime {
-  return DateTime.fromMillis(instant.getTime(), { zone: timezone, locale: LOCALE });
+  return DateTime.fromMillis(instant.getTime(), { zone: resolveZoneName(timezone), locale: LOCALE });
 }
 
 function convertDate(date: LocalDate): DateTime {
@@ -29,7 +42,7 @@ export function getTimeInZone(instant: Date, timezone: string): TimeOfDay {
 /** A `time` that a clock change repeats resolves to its first occurrence; one that it skips moves forward. */
 export function getInstantInZone(date: LocalDate, time: TimeOfDay, timezone: string): Date {
   const occurrences = DateTime.fromISO(`${date}T${time}`, {
-    zone: timezone,
+    zone: resolveZoneName(timezone),
     locale: LOCALE,
   }).getPossibleOffsets();
   return new Date(Math.min(...occurrences.map((occurrence) => occurrence.toMillis())));
