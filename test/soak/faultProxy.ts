@@ -7,8 +7,10 @@ export type ProxyMode = "healthy" | "dropped" | "hung";
 
 /** Every write of an action carries one of these field names as plain bytes, in gRPC and in JSON. */
 const WRITE_PATTERN = /authorId|history/;
-/** Time for the server to apply a write whose reply is being discarded. */
+/** Time for the rest of a write to pass before the app's side of the connection is reset. */
 const RESET_DELAY_MS = 250;
+/** The server's side stays open longer, so that a slow server does not cancel the write. */
+const UPSTREAM_LINGER_MS = 5_000;
 
 /** A TCP proxy on loopback between one app process and the three emulators. */
 export async function startFaultProxy(initialMode: ProxyMode) {
@@ -25,8 +27,13 @@ export async function startFaultProxy(initialMode: ProxyMode) {
   function relayConnection(client: Socket, upstreamPort: number) {
     if (mode === "dropped") return client.destroy();
     const upstream = connect({ host: LOOPBACK_HOST, port: upstreamPort, noDelay: true });
-    const resetConnection = () => [client, upstream].forEach((socket) => socket.destroy());
     let discardsReplies = false;
+
+    function resetConnection() {
+      client.destroy();
+      if (discardsReplies) setTimeout(() => upstream.destroy(), UPSTREAM_LINGER_MS).unref();
+      else upstream.destroy();
+    }
 
     client.on("data", (chunk) => {
       upstream.write(chunk);

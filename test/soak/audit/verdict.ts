@@ -1,3 +1,4 @@
+import type { Refusal } from "../../../domain/outcome";
 import type { LedgerItem } from "../ledger";
 
 export type Verdict = "stored" | "no-op" | "refused" | "lost" | "duplicated";
@@ -14,9 +15,18 @@ export function isSameInstant(first: Date | null | undefined, second: Date): boo
   return first?.getTime() === second.getTime();
 }
 
-export function getVerdict({ sync }: LedgerItem, { copyCount, isNoOp = false }: Evidence): Verdict {
+/** A send is never replayed, and someone who has left the class cannot read its entries or sleep checks. */
+function isOutcomeUnknowable({ action }: LedgerItem, refusal: Refusal): boolean {
+  if (action.kind === "dailyEntry" && action.intent.type !== "change") return true;
+  return refusal.type === "denied" && (action.kind === "dailyEntry" || action.kind === "sleepCheck");
+}
+
+export function getVerdict(item: LedgerItem, { copyCount, isNoOp = false }: Evidence): Verdict {
+  const { sync } = item;
   if (copyCount > 1) return "duplicated";
-  if (copyCount === 1) return "stored";
+  // An action that is stored and also refused was run twice: its replay did not recognise it.
+  if (copyCount === 1)
+    return sync.status === "refused" && !isOutcomeUnknowable(item, sync.refusal) ? "duplicated" : "stored";
   if (sync.status === "refused") return "refused";
   return sync.status === "committed" && isNoOp ? "no-op" : "lost";
 }
