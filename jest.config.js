@@ -9,12 +9,18 @@ const TRANSPILED_PACKAGES =
 
 function createNativeProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = transform["\\.[jt]sx?$"];
+  // Jest runs CommonJS, where the `import()` of a lazy screen has to become a `require`.
+  const babelTransform = [
+    transformer,
+    { ...babelOptions, plugins: ["@babel/plugin-transform-dynamic-import"] },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["**/*.test.tsx"],
     setupFiles: ["<rootDir>/test/native/setUpNativeModules.ts"],
-    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transform: { "\\.[jt]sx?$": babelTransform, "\\.mjs$": babelTransform },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES})`],
   };
 }

@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
+import { NativeModules } from "react-native";
 
 // Jest has no native modules, so each library's own published mock takes its place.
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -11,3 +12,25 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("expo-crypto", () => {
+  const { randomUUID, randomFillSync } = jest.requireActual("node:crypto");
+  return { randomUUID: () => randomUUID(), getRandomValues: randomFillSync };
+});
+// FlashList 2.0's published `jestSetup` refers to an export that it lacks, so this repeats its measurement mock.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 400, height: 900 });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+  };
+});
+
+// On Android the date picker requires its modules at import. Its published mock replaces only the dialog.
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
