@@ -1,9 +1,11 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Clock from "lucide-react-native/icons/clock";
+import OctagonX from "lucide-react-native/icons/octagon-x";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { Recipient } from "../../domain/notices/readStatus";
 import { formatAge } from "../../domain/time/timeText";
+import { formatPhone } from "../safety/formatPhone";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { CallButton } from "../ui/CallButton";
@@ -17,10 +19,11 @@ interface RecipientRowProps {
 
 export function RecipientRow({ recipient, now }: RecipientRowProps) {
   const { timezone } = useWorkspace().facility;
-  const { name, phone, pushToken, childNames, readAt } = recipient;
+  const { name, phone, pushToken, childNames, readAt, isBarred } = recipient;
+  const needsCall = !readAt && !isBarred;
   const details = [
     now && `Parent of ${Object.values(childNames).join(", ")}`,
-    !readAt && (phone ?? "No phone number"),
+    needsCall && formatPhone(phone),
   ];
   return (
     <Row>
@@ -34,12 +37,13 @@ export function RecipientRow({ recipient, now }: RecipientRowProps) {
               <Badge icon={Clock} label="Unread" />
             ))}
           {!pushToken && <Badge tone="warning" icon={BellOff} label="No push" />}
+          {isBarred && <Badge tone="danger" icon={OctagonX} label="Do not release" />}
         </Row>
         <AppText variant="caption" color="secondaryText" selectable>
           {details.filter(Boolean).join(" · ")}
         </AppText>
       </Column>
-      {!readAt && phone !== null && <CallButton name={name} phone={phone} />}
+      {needsCall && phone !== null && <CallButton name={name} phone={phone} />}
     </Row>
   );
 }

@@ -60,3 +60,13 @@ test("a read by a guardian who must not collect the child leaves the other guard
   const { unreachedChildren } = buildReadStatus([], reads, { ...roster, activeChildren: [child] });
   expect(unreachedChildren).toMatchObject([{ child, guardians: [{ id: "ada" }] }]);
 });
+
+test("a guardian who must not collect a child is marked in that child's class alone", () => {
+  const [amara, ...otherChildren] = activeChildren;
+  const child = { ...amara, doNotRelease: [{ name: "Ada", note: "Court order" }] };
+  const { classes } = buildReadStatus([], [], { ...roster, activeChildren: [child, ...otherChildren] });
+  expect(classes.map(({ unread }) => getIds(unread.filter(({ isBarred }) => isBarred)))).toEqual([
+    ["ada"],
+    [],
+  ]);
+});

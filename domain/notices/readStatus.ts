@@ -1,13 +1,15 @@
 import type { Child } from "../office/child";
 import type { ClassRoom } from "../office/classRoom";
 import type { Guardian } from "../office/guardian";
-import { listAllowedContacts } from "../safety/contacts";
+import { listContacts } from "../safety/contacts";
 import { sortByName } from "../text";
 import { isClassInAudience, selectAudience } from "./audience";
 import type { NoticeRead } from "./notice";
 
 export interface Recipient extends Guardian {
   readAt: Date | null;
+  /** On the do-not-release list of the child, or of a child in the class, under which they are listed. */
+  isBarred: boolean;
 }
 
 export interface UnreachedChild {
@@ -47,28 +49,35 @@ export function buildReadStatus(
   const recipients = selectAudience(roster.guardians, audienceClassIds).map((guardian) => ({
     ...guardian,
     readAt: readAtByGuardianId.get(guardian.id) ?? null,
+    isBarred: false,
   }));
   const recipientsById = new Map(recipients.map((recipient) => [recipient.id, recipient]));
   const classes = roster.classes.filter(({ id }) => isClassInAudience(id, audienceClassIds));
 
-  function listAllowedGuardians(child: Child): Recipient[] {
-    const guardians = child.guardianIds.flatMap((guardianId) => recipientsById.get(guardianId) ?? []);
-    const allowedKeys = listAllowedContacts(child, guardians).map(({ key }) => key);
-    return guardians.filter(({ id }) => allowedKeys.includes(id));
+  const listChildren = ({ id }: ClassRoom) => roster.activeChildren.filter(({ classId }) => classId === id);
+  const listGuardians = (child: Child) => child.guardianIds.flatMap((id) => recipientsById.get(id) ?? []);
+
+  function listBarredIds(child: Child): string[] {
+    return listContacts(child, listGuardians(child))
+      .filter(({ isBarred }) => isBarred)
+      .map(({ key }) => key);
   }
 
   function listUnreachedChildren(classRoom: ClassRoom): UnreachedChild[] {
-    return sortByName(roster.activeChildren.filter(({ classId }) => classId === classRoom.id))
-      .map((child) => ({
-        child,
-        className: classRoom.name,
-        guardians: listAllowedGuardians(child),
-      }))
+    return sortByName(listChildren(classRoom))
+      .map((child) => {
+        const barredIds = listBarredIds(child);
+        const guardians = listGuardians(child).filter(({ id }) => !barredIds.includes(id));
+        return { child, className: classRoom.name, guardians };
+      })
       .filter(({ guardians }) => guardians.every(({ readAt }) => !readAt));
   }
 
   function buildClassStatus(classRoom: ClassRoom): ClassReadStatus {
-    const members = sortByName(recipients.filter(({ classIds }) => classIds.includes(classRoom.id)));
+    const barredIds = listChildren(classRoom).flatMap(listBarredIds);
+    const members = sortByName(recipients.filter(({ classIds }) => classIds.includes(classRoom.id))).map(
+      (recipient) => ({ ...recipient, isBarred: barredIds.includes(recipient.id) }),
+    );
     return {
       classRoom,
       unread: members.filter(({ readAt }) => !readAt),
