@@ -3,7 +3,7 @@ import { registerRootComponent } from "expo";
 import type { AppServices } from "../contexts/ServicesContext";
 import { restorePreferences } from "../stores/preferencesStore";
 import { createSignInStore } from "../stores/signInStore";
-import { dismissToast } from "../stores/toastStore";
+import { clearToasts } from "../stores/toastStore";
 import { clearCachedFaces } from "../utils/faceCache";
 import { watchNetwork } from "../utils/network";
 import { AppRoot } from "./AppRoot";
@@ -19,7 +19,7 @@ export function startApp(services: AppServices): void {
   // Toasts and cached photos are children's data, which must not outlive the session.
   signInStore.store.subscribe((state) => {
     if (state.status !== "signedOut") return;
-    dismissToast();
+    clearToasts();
     clearCachedFaces().catch(() => undefined);
   });
   void restorePreferences().then(signInStore.restoreSession);

@@ -4,7 +4,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useSession } from "../../contexts/SessionContext";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { PushPayload } from "../../services/pushGateway";
-import { presentToast } from "../../stores/toastStore";
+import { enqueueToast } from "../../stores/toastStore";
 import { useStableCallback } from "../useStableCallback";
 import { usePushPreference } from "./usePushPreference";
 
@@ -30,7 +30,7 @@ export function usePushNotifications(onOpenSubject: (subject: PushPayload["subje
     if (!isEnabled) return;
     return pushGateway?.onReceive(({ title, body, facilityId, subject }) => {
       if (facilityId !== client.facilityId) return;
-      presentToast({
+      enqueueToast({
         tone: "brand",
         message: `${title}: ${body}`,
         action: { label: "Open", onPress: () => openSubject(subject) },
