@@ -88,14 +88,14 @@ export async function openActionQueue(storage: QueueStorage, uid: string) {
     removeItems,
     retryAction,
 
-    enqueueAction(action: Action, label: string): void {
+    enqueueAction(action: Action, label: string, sync: SyncState = PENDING): void {
       lastSequence += 1;
-      const item = { sequence: lastSequence, label, action, sync: PENDING };
+      const item = { sequence: lastSequence, label, action, sync };
       persistItem(item);
       store.setState(({ items }) => ({ items: [...items, item] }));
     },
 
-    /** Replaces the refused action that has the same id, keeping its position in the lane, and retries it. */
+    /** Replaces the action that has the same id, keeping its position in the lane, and retries it if it was refused. */
     reviseAction(action: Action, label: string): void {
       updateItem(action.id, { action, label });
       retryAction(action.id);

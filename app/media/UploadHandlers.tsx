@@ -1,3 +1,4 @@
+import { usePostPhotoHandler } from "../../hooks/board/usePostPhotoHandler";
 import { useEntryPhotoHandler } from "../../hooks/book/useEntryPhotoHandler";
 import { usePendingImageRecovery } from "../../hooks/media/usePendingImageRecovery";
 import { useNoticeAttachmentHandler } from "../../hooks/notices/useNoticeAttachmentHandler";
@@ -6,6 +7,7 @@ import { useNoticeAttachmentHandler } from "../../hooks/notices/useNoticeAttachm
 export function UploadHandlers() {
   useEntryPhotoHandler();
   useNoticeAttachmentHandler();
+  usePostPhotoHandler();
   usePendingImageRecovery();
   return null;
 }

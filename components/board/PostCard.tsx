@@ -25,6 +25,7 @@ import { Row } from "../ui/Stack";
 import { StripCard } from "../ui/StripCard";
 import { PostImage } from "./PostImage";
 import type { PostOverlayType } from "./PostOverlay";
+import { PostUpload } from "./PostUpload";
 
 function getStripProps({ handover, classIds }: StaffPost, classes: ClassRoom[]) {
   const audience = classIds.length === 0 ? "All staff" : describeAudience(classIds, classes);
@@ -73,8 +74,13 @@ export const PostCard = memo(function PostCard({
         {isPinned && <Badge tone="warning" icon={Pin} label="Pinned" />}
       </Row>
       <AppText selectable>{post.text}</AppText>
-      {post.imagePath !== null && <PostImage path={post.imagePath} onPress={() => openOverlay("image")} />}
+      {syncStatus === "held" ? (
+        <PostUpload postId={post.id} onRemove={() => openOverlay("photoRemoval")} />
+      ) : (
+        post.imagePath !== null && <PostImage path={post.imagePath} onPress={() => openOverlay("image")} />
+      )}
       <Row wraps style={styles.footer}>
+        {syncStatus === "held" && <Badge icon={RefreshCw} label="Waiting for its photo" />}
         {syncStatus === "pending" && <Badge icon={RefreshCw} label="Waiting to sync" />}
         {syncStatus === "refused" && <Badge tone="danger" icon={CircleAlert} label="Not posted" />}
         {syncStatus === "committed" && (

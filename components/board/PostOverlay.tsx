@@ -1,10 +1,12 @@
+import { useUploadQueue } from "../../contexts/UploadQueueContext";
 import type { StaffPost } from "../../domain/board/staffPost";
 import { usePostActions } from "../../hooks/board/usePostActions";
+import { getPostUploadFilter } from "../../stores/board/watchPostPhotos";
 import { ImageViewer } from "../media/ImageViewer";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { PostReadersSheet } from "./PostReadersSheet";
 
-export type PostOverlayType = "readers" | "image" | "deletion";
+export type PostOverlayType = "readers" | "image" | "photoRemoval" | "deletion";
 
 interface PostOverlayProps {
   type: PostOverlayType;
@@ -15,6 +17,7 @@ interface PostOverlayProps {
 /** What a post's buttons open. It is mounted outside the list, whose cells are recycled. */
 export function PostOverlay({ type, post, onClose }: PostOverlayProps) {
   const { deletePost } = usePostActions();
+  const { cancelUploads } = useUploadQueue();
   switch (type) {
     case "readers":
       return <PostReadersSheet post={post} onClose={onClose} />;
@@ -23,6 +26,16 @@ export function PostOverlay({ type, post, onClose }: PostOverlayProps) {
         post.imagePath !== null && (
           <ImageViewer paths={[post.imagePath]} initialPath={post.imagePath} onClose={onClose} />
         )
+      );
+    case "photoRemoval":
+      return (
+        <ConfirmSheet
+          title="Post without the photo?"
+          message="The photo is removed, and your message no longer waits for it."
+          confirmLabel="Remove photo"
+          onConfirm={() => cancelUploads(getPostUploadFilter(post.id))}
+          onClose={onClose}
+        />
       );
     case "deletion":
       return (

@@ -9,7 +9,7 @@ import { Row } from "../ui/Stack";
 /** Rows for the list of unsynced changes, where an upload can be found even after its screen has locked. */
 export function UnfinishedUploads({ uploads }: { uploads: Upload[] }) {
   const { retryUpload, cancelUpload } = useUploadQueue();
-  return uploads.map(({ id, owner, file, status }) => {
+  return uploads.map(({ id, owner, file, status, localUri }) => {
     const title = `${owner.label}: ${file.name}`;
     if (status !== "failed") {
       const subtitle = status === "uploaded" ? "Uploaded. Open its draft to finish." : "Uploading";
@@ -17,9 +17,13 @@ export function UnfinishedUploads({ uploads }: { uploads: Upload[] }) {
     }
     return (
       <Card key={id} title={title} tone="warning">
-        <AppText tone="warning">The upload failed. The file is kept on this device.</AppText>
+        <AppText tone="warning">
+          {localUri === null
+            ? "The file is no longer on this device. Discard it, then add it again."
+            : "The upload failed. The file is kept on this device."}
+        </AppText>
         <Row wraps>
-          <Button label="Retry" onPress={() => retryUpload(id)} />
+          {localUri !== null && <Button label="Retry" onPress={() => retryUpload(id)} />}
           <Button label="Discard" variant="text" onPress={() => cancelUpload(id)} />
         </Row>
       </Card>

@@ -15,7 +15,7 @@ export function UnsyncedChangesSheet({ onClose }: { onClose(): void }) {
   const { queue } = useSession();
   const items = useStore(queue.store, (state) => state.items);
   const uploads = useStore(useUploadQueue().store, (state) => state.uploads);
-  const pendingItems = items.filter(({ sync }) => sync.status === "pending");
+  const pendingItems = items.filter(({ sync }) => sync.status === "pending" || sync.status === "held");
   const refusedItems = items.flatMap(({ action, label, sync }) =>
     sync.status === "refused" ? [{ id: action.id, label, ...sync.refusal }] : [],
   );

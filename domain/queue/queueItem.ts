@@ -4,6 +4,8 @@ import { instantSchema } from "../schemas";
 import { actionSchema, getLaneKey, type Action } from "./action";
 
 const syncStateSchema = v.variant("status", [
+  // A held item refers to a file that has not uploaded yet, and is not replayed until it becomes pending.
+  v.object({ status: v.literal("held") }),
   v.object({ status: v.literal("pending") }),
   v.object({ status: v.literal("refused"), refusal: refusalSchema }),
   // A committed item outlives its commit, because the snapshot that holds it can arrive much later.

@@ -3,9 +3,11 @@ import { useSession } from "../../contexts/SessionContext";
 import { useUploadQueue } from "../../contexts/UploadQueueContext";
 import type { PostReceiptAction } from "../../domain/board/postActions";
 import { getExcerpt, type PostContent, type StaffPost } from "../../domain/board/staffPost";
+import type { Upload } from "../../domain/media/upload";
 import type { ActionStamp } from "../../domain/queue/actionBase";
 import { formatCount } from "../../domain/text";
 import type { ActionQueue } from "../../stores/actionQueue";
+import { getPostUploadFilter } from "../../stores/board/watchPostPhotos";
 import type { UploadQueue } from "../../stores/media/uploadQueue";
 import { playHapticTick } from "../../utils/haptics";
 import { useActionStamp } from "../useQueue";
@@ -25,12 +27,16 @@ function createPostActions(queue: ActionQueue, uploadQueue: UploadQueue, createS
   }
 
   return {
-    /** Returns the id of the new post. */
-    publishPost(content: PostContent): string {
+    /** Returns the id of the new post. With an unfinished `upload`, the post is held until that photo is stored. */
+    publishPost(draft: PostContent, upload?: Upload): string {
       const stamp = createStamp();
+      const label = getLabel("Post", draft);
+      const content = upload ? { ...draft, imagePath: upload.file.path } : draft;
+      if (upload) uploadQueue.reassignUpload(upload.id, { ...getPostUploadFilter(stamp.id), label });
       queue.enqueueAction(
         { ...stamp, kind: "staffPost", documentId: stamp.id, intent: { type: "publish", content } },
-        getLabel("Post", content),
+        label,
+        { status: upload ? "held" : "pending" },
       );
       playHapticTick();
       return stamp.id;
@@ -43,6 +49,7 @@ function createPostActions(queue: ActionQueue, uploadQueue: UploadQueue, createS
         { ...createStamp(), kind: "staffPost", documentId: post.id, intent: { type: "delete" } },
         getLabel("Delete post", post),
       );
+      uploadQueue.cancelUploads(getPostUploadFilter(post.id));
       if (post.imagePath !== null) uploadQueue.deleteStoredFile(post.imagePath);
     },
 

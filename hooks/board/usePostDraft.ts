@@ -8,21 +8,16 @@ import {
   updatePostDraft,
   usePostDraftStore,
 } from "../../stores/board/postDraftStore";
-import { useUploadHandler } from "../media/useUploads";
 
 /** A user has one draft, so its photo is filed under their uid. The security rules check that prefix. */
 export function useDraftUploadOwner(): UploadOwner {
   return { collection: "staffPosts", id: useSession().client.uid, label: "New post" };
 }
 
-/** Loads the user's draft from the device, and puts each uploaded photo on it. Returns whether it has loaded. */
+/** Loads the user's draft from the device. Returns whether it has loaded. */
 export function useRestoredPostDraft(): boolean {
   const { uid } = useSession().client;
   useEffect(() => void restorePostDraft(uid), [uid]);
-  useUploadHandler(useDraftUploadOwner(), async ({ path }) => {
-    await restorePostDraft(uid);
-    updatePostDraft(uid, { imagePath: path });
-  });
   return usePostDraftStore((drafts) => uid in drafts);
 }
 

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useSession } from "../../contexts/SessionContext";
 import { useUploadQueue } from "../../contexts/UploadQueueContext";
-import { matchesOwner, type UploadOwner } from "../../domain/media/upload";
+import type { UploadOwner } from "../../domain/media/upload";
 import { getDisplayTitle } from "../../domain/notices/describeNotice";
 import type { Notice, NoticeContent } from "../../domain/notices/notice";
 import type { DraftChanges, DraftIntent } from "../../domain/notices/noticeDraftAction";
@@ -43,9 +43,7 @@ export function useDraftEditor(noticeId: string, draft: Notice | null, template:
   function deleteDraft(): void {
     // Text that was saved after the deletion would create the draft again.
     flushAutosavedText();
-    for (const { id, owner } of uploadQueue.store.getState().uploads) {
-      if (matchesOwner(owner, uploadOwner)) uploadQueue.cancelUpload(id);
-    }
+    uploadQueue.cancelUploads(uploadOwner);
     const paths = content.attachments.map(({ path }) => path);
     void removeWithFiles({ type: "delete" }, paths);
   }

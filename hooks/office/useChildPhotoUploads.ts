@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { useUploadQueue } from "../../contexts/UploadQueueContext";
-import { matchesOwner, type UploadOwner } from "../../domain/media/upload";
+import type { UploadOwner } from "../../domain/media/upload";
 import { useUploadBlocker, useUploadHandler } from "../media/useUploads";
 
 export function getPhotoOwner(childId: string): UploadOwner {
@@ -19,9 +19,7 @@ export function useChildPhotoUploads(childId: string, onUploaded: (path: string)
   });
 
   function deleteUnusedPhotos(usedPath: string | null, replacedPath: string | null = null): void {
-    for (const upload of queue.store.getState().uploads) {
-      if (matchesOwner(upload.owner, owner)) queue.cancelUpload(upload.id);
-    }
+    queue.cancelUploads(owner);
     for (const path of [...uploadedPaths.current, replacedPath]) {
       if (path !== null && path !== usedPath) queue.deleteStoredFile(path);
     }

@@ -1,5 +1,6 @@
 import { describeUploadBlocker } from "../../domain/media/upload";
 import { createMemoryStorage } from "../../test/support/memoryStorage";
+import { INITIAL_RETRY_DELAY_MS } from "./retryTimer";
 import { STALL_TIMEOUT_MS } from "./transferFile";
 import { createUploadQueue } from "./uploadQueue";
 import { createUploadStorage } from "./uploadStorage";
@@ -149,4 +150,27 @@ test("a deletion that failed offline runs again after a restart, until it succee
   await startQueue();
   await startQueue();
   expect(mediaStore.remove.mock.calls).toEqual([[FILE.path], [FILE.path]]);
+});
+
+test("a failed upload is retried by itself while the connection stays up", async () => {
+  const queue = await startQueue();
+  failNextUpload();
+  await addPhoto(queue);
+  await jest.advanceTimersByTimeAsync(INITIAL_RETRY_DELAY_MS);
+  expect(handler).toHaveBeenCalledTimes(1);
+});
+
+test("the delay between timed retries doubles", async () => {
+  mediaStore.upload.mockRejectedValue(new Error("Network request failed."));
+  await addPhoto(await startQueue());
+  await jest.advanceTimersByTimeAsync((1 + 2 + 4) * INITIAL_RETRY_DELAY_MS);
+  expect(mediaStore.upload).toHaveBeenCalledTimes(4);
+});
+
+test("a stopped queue leaves no retry timer", async () => {
+  const queue = await startQueue();
+  failNextUpload();
+  await addPhoto(queue);
+  queue.stop();
+  expect(jest.getTimerCount()).toBe(0);
 });

@@ -4,6 +4,7 @@ import type { MediaFile } from "../../domain/media/mediaFile";
 import { matchesOwner, type OwnerFilter, type Upload, type UploadOwner } from "../../domain/media/upload";
 import type { MediaStore } from "../../services/mediaStore";
 import { createFileDeleter } from "./fileDeleter";
+import { createRetryTimer } from "./retryTimer";
 import { transferFile } from "./transferFile";
 import type { UploadStorage } from "./uploadStorage";
 
@@ -15,13 +16,19 @@ export type UploadHandler = (file: MediaFile, owner: UploadOwner) => Promise<unk
 
 /** One user's uploads. They belong to the session, not to a screen, so they go on wherever the user goes. */
 export function createUploadQueue(storage: UploadStorage, mediaStore: MediaStore | null) {
-  const store = createStore<{ uploads: Upload[] }>(() => ({ uploads: [] }));
+  const store = createStore<{ uploads: Upload[]; isRestored: boolean }>(() => ({
+    uploads: [],
+    isRestored: false,
+  }));
   const registrations = new Set<{ filter: OwnerFilter; handler: UploadHandler }>();
   const limitTransfers = pLimit(MAX_CONCURRENT_TRANSFERS);
   const { deleteStoredFile, retryDeletions } = createFileDeleter(storage, mediaStore);
+  const retryTimer = createRetryTimer(retryFailures);
   let isRunning = false;
 
   const findUpload = (id: string) => store.getState().uploads.find((upload) => upload.id === id);
+  const listUploads = (filter: OwnerFilter) =>
+    store.getState().uploads.filter(({ owner }) => matchesOwner(owner, filter));
 
   function updateUpload(id: string, changes: Partial<Upload>): void {
     store.setState(({ uploads }) => ({
@@ -55,6 +62,7 @@ export function createUploadQueue(storage: UploadStorage, mediaStore: MediaStore
     const { localUri, file } = upload;
     if (!mediaStore || !localUri) throw new Error(`No MediaStore or local file for path=${file.path}.`);
     await transferFile(mediaStore, localUri, file.path, (fraction) => updateUpload(id, { fraction }));
+    retryTimer.resetDelay();
     if (findUpload(id)) updateUpload(id, { status: "uploaded", fraction: 1 });
     else deleteStoredFile(file.path);
   }
@@ -63,7 +71,10 @@ export function createUploadQueue(storage: UploadStorage, mediaStore: MediaStore
     updateUpload(id, { status: "uploading", fraction: 0 });
     limitTransfers(() => transferUpload(id)).then(
       () => attachUpload(id),
-      () => updateUpload(id, { status: "failed" }),
+      () => {
+        updateUpload(id, { status: "failed" });
+        if (isRunning) retryTimer.scheduleRetry();
+      },
     );
   }
 
@@ -76,11 +87,21 @@ export function createUploadQueue(storage: UploadStorage, mediaStore: MediaStore
     void retryDeletions();
   }
 
+  function cancelUpload(id: string): void {
+    const upload = findUpload(id);
+    if (!upload || upload.status === "attaching") return;
+    removeUpload(upload);
+    if (upload.status === "uploaded") deleteStoredFile(upload.file.path);
+  }
+
   return {
     store,
     storage,
+    listUploads,
     retryUpload,
     retryFailures,
+    cancelUpload,
+    cancelUploads: (filter: OwnerFilter) => listUploads(filter).forEach(({ id }) => cancelUpload(id)),
     deleteStoredFile,
 
     /** Lists a file that is still being resized, so that it blocks Send from the moment that it is picked. */
@@ -102,11 +123,11 @@ export function createUploadQueue(storage: UploadStorage, mediaStore: MediaStore
       runUpload(id);
     },
 
-    cancelUpload(id: string): void {
+    /** Moves a stored upload to `owner`. Its path stays the same. */
+    reassignUpload(id: string, owner: UploadOwner): void {
+      updateUpload(id, { owner });
       const upload = findUpload(id);
-      if (!upload || upload.status === "attaching") return;
-      removeUpload(upload);
-      if (upload.status === "uploaded") deleteStoredFile(upload.file.path);
+      if (upload) void storage.writeRecord(upload);
     },
 
     /** Hands `handler` every finished upload that matches `filter`, until the returned function is called. */
@@ -121,13 +142,14 @@ export function createUploadQueue(storage: UploadStorage, mediaStore: MediaStore
     async start(): Promise<void> {
       isRunning = true;
       const restoredUploads = (await storage.readUploads()).filter(({ id }) => !findUpload(id));
-      store.setState(({ uploads }) => ({ uploads: [...restoredUploads, ...uploads] }));
+      store.setState(({ uploads }) => ({ uploads: [...restoredUploads, ...uploads], isRestored: true }));
       retryFailures();
     },
 
     /** Unfinished uploads stay in storage until their user signs in again. */
     stop(): void {
       isRunning = false;
+      retryTimer.cancelRetry();
     },
   };
 }

@@ -41,7 +41,15 @@ export function createUploadStorage(
     return { ...stored, status: "failed", fraction: 0, localUri };
   }
 
+  /** With full storage the upload still runs, but does not survive a restart. */
+  async function writeRecord(upload: Upload): Promise<void> {
+    const json = JSON.stringify(v.parse(storedUploadSchema, upload));
+    await storage.setItem(keyPrefix + upload.id, json).catch(() => undefined);
+  }
+
   return {
+    writeRecord,
+
     /** Oldest first. */
     async readUploads(): Promise<Upload[]> {
       const uploads = await Promise.all((await listStorageKeys(storage, keyPrefix)).map(readUpload));
@@ -50,11 +58,10 @@ export function createUploadStorage(
         .sort((first, second) => first.sequence - second.sequence);
     },
 
-    /** Returns the URI to upload from. With full storage the upload still runs, but does not survive a restart. */
+    /** Stores the file and its record. Returns the URI to upload from. */
     async writeUpload(upload: Upload, preparedUri: string): Promise<string> {
       const localUri = await copies.saveLocalCopy(getCopyId(upload), preparedUri).catch(() => preparedUri);
-      const json = JSON.stringify(v.parse(storedUploadSchema, upload));
-      await storage.setItem(keyPrefix + upload.id, json).catch(() => undefined);
+      await writeRecord(upload);
       return localUri;
     },
 
