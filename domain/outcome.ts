@@ -5,8 +5,9 @@ export const refusalSchema = v.object({
    * - `conflict`: a colleague wrote a different value first.
    * - `invalid`: the action breaks a rule of its record.
    * - `denied`: the author has no access, which also holds back later actions on the same document.
+   * - `clock`: the action is stamped ahead of the server's time. It holds back later actions too.
    */
-  type: v.picklist(["conflict", "invalid", "denied"]),
+  type: v.picklist(["conflict", "invalid", "denied", "clock"]),
   /** Shown to the user. */
   message: v.string(),
 });

@@ -1,6 +1,13 @@
 import { createStore } from "zustand/vanilla";
-import { getLaneKey, type Action } from "../domain/queue/action";
-import { isUnsynced, type QueueItem, type SyncState } from "../domain/queue/queueItem";
+import type { Action } from "../domain/queue/action";
+import {
+  hasRefusalType,
+  isItemUndone,
+  isUnsynced,
+  selectLaneTail,
+  type QueueItem,
+  type SyncState,
+} from "../domain/queue/queueItem";
 import type { QueueStorage } from "./queueStorage";
 
 export interface QueueState {
@@ -72,15 +79,21 @@ export async function openActionQueue(storage: QueueStorage, uid: string) {
     for (const item of removedItems) setStored(item.action.id, true);
   }
 
+  /** A refused action that its author has undone needs no decision. The undo still replays, as a no-op. */
+  function removeUndoneRefusals(): void {
+    const { items } = store.getState();
+    removeItems((item) => item.sync.status === "refused" && isItemUndone(items, item));
+  }
+
+  function getLaneTail(actionId: string): QueueItem[] {
+    const item = findItem(actionId);
+    return item ? selectLaneTail(store.getState().items, item) : [];
+  }
+
   /** Retries `actionId` and the refused actions after it in its lane, which may have failed because of it. */
   function retryAction(actionId: string): void {
-    const item = findItem(actionId);
-    if (!item) return;
-    for (const other of store.getState().items) {
-      const isInLane = getLaneKey(other.action) === getLaneKey(item.action);
-      if (isInLane && other.sequence >= item.sequence && other.sync.status === "refused")
-        updateItem(other.action.id, { sync: PENDING });
-    }
+    for (const { action, sync } of getLaneTail(actionId))
+      if (sync.status === "refused") updateItem(action.id, { sync: PENDING });
   }
 
   return {
@@ -93,6 +106,26 @@ export async function openActionQueue(storage: QueueStorage, uid: string) {
       const item = { sequence: lastSequence, label, action, sync };
       persistItem(item);
       store.setState(({ items }) => ({ items: [...items, item] }));
+      removeUndoneRefusals();
+    },
+
+    setSyncState(actionId: string, sync: SyncState): void {
+      updateItem(actionId, { sync });
+      removeUndoneRefusals();
+    },
+
+    retryDeniedActions(): void {
+      for (const item of store.getState().items)
+        if (hasRefusalType(item, "denied")) updateItem(item.action.id, { sync: PENDING });
+    },
+
+    /** Caps the time of `actionId` and of the actions after it in its lane at `now`, and retries them. */
+    restampAction(actionId: string, now: Date): void {
+      const laneItems = getLaneTail(actionId);
+      // An undo names its stamp by time, so an undone stamp keeps its own.
+      const aheadItems = laneItems.filter((item) => item.action.at > now && !isItemUndone(laneItems, item));
+      for (const { action } of aheadItems) updateItem(action.id, { action: { ...action, at: now } });
+      retryAction(actionId);
     },
 
     /** Replaces the action that has the same id, keeping its position in the lane, and retries it if it was refused. */
@@ -102,7 +135,6 @@ export async function openActionQueue(storage: QueueStorage, uid: string) {
     },
 
     discardAction: (actionId: string) => removeItems((item) => item.action.id === actionId),
-    setSyncState: (actionId: string, sync: SyncState) => updateItem(actionId, { sync }),
 
     /** Resolves once every change made so far has reached storage or failed to. */
     waitForStorage: () => storageOperations,

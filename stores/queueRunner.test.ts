@@ -1,6 +1,6 @@
 import { deviceClock } from "../dev/standIns/deviceClock";
 import { refuseChange } from "../domain/outcome";
-import { buildAttendanceAction } from "../test/builders/attendance";
+import { buildAttendanceAction, getInstant } from "../test/builders/attendance";
 import { createMemoryStorage } from "../test/support/memoryStorage";
 import { openActionQueue } from "./actionQueue";
 import { startQueueRunner } from "./queueRunner";
@@ -64,8 +64,8 @@ test("a reconnection retries without waiting for the timer", async () => {
   expect(getStatuses()).toEqual(["committed"]);
 });
 
-test("a denial parks its lane and lets other lanes go on", async () => {
-  replayAction.mockResolvedValueOnce(refuseChange("No access", "denied"));
+test.each(["denied", "clock"])("a %s refusal parks its lane and lets other lanes go on", async (type) => {
+  replayAction.mockResolvedValueOnce(refuseChange("Refused", type));
   await enqueueActions("amara-1", "amara-2", "ben-1");
   expect(getStatuses()).toEqual(["refused", "pending", "committed"]);
 });
@@ -98,4 +98,80 @@ test("a stopped runner sends nothing", async () => {
   runner.stop();
   await enqueueActions("amara-1");
   expect(replayAction).not.toHaveBeenCalled();
+});
+
+test("retrying denials leaves other refusals parked", async () => {
+  for (const type of ["denied", "conflict", "clock"])
+    replayAction.mockResolvedValueOnce(refuseChange("Refused", type));
+  await enqueueActions("amara-1", "ben-1", "clara-1");
+  queue.retryDeniedActions();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(getStatuses()).toEqual(["committed", "refused", "refused"]);
+});
+
+describe("an action that its author has undone", () => {
+  const undo = buildAttendanceAction({
+    id: "undo",
+    intent: {
+      type: "undoArrival",
+      visitIndex: 0,
+      replaces: getInstant("08:00"),
+      restoredAbsenceReason: null,
+    },
+  });
+
+  test("leaves the queue when it is refused", async () => {
+    replayAction.mockResolvedValueOnce(refuseChange("Already recorded", "conflict"));
+    queue.enqueueAction(buildAttendanceAction(), "arrival");
+    queue.enqueueAction(undo, "undo");
+    await jest.advanceTimersByTimeAsync(0);
+    expect(queue.store.getState().items).toMatchObject([{ action: undo, sync: { status: "committed" } }]);
+  });
+
+  test("leaves the queue when it was refused before the undo", async () => {
+    replayAction.mockResolvedValueOnce(refuseChange("No access", "denied"));
+    await enqueueActions("amara-1");
+    queue.enqueueAction(undo, "undo");
+    await jest.advanceTimersByTimeAsync(0);
+    expect(queue.store.getState().items).toMatchObject([{ action: undo, sync: { status: "committed" } }]);
+  });
+});
+
+describe("restamping an action from a clock that was ahead", () => {
+  const now = getInstant("07:00");
+  const getTimes = () => queue.store.getState().items.map(({ action }) => action.at);
+
+  beforeEach(() => {
+    replayAction.mockImplementation(async ({ at }) =>
+      at > now ? refuseChange("Ahead", "clock") : COMMITTED,
+    );
+  });
+
+  test("saves its whole lane and no other", async () => {
+    await enqueueActions("amara-1", "amara-2", "ben-1");
+    queue.restampAction("amara-1", now);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(getStatuses()).toEqual(["committed", "committed", "refused"]);
+  });
+
+  test("never moves a time forward", async () => {
+    await enqueueActions("amara-1");
+    queue.restampAction("amara-1", getInstant("09:00"));
+    expect(getTimes()).toEqual([getInstant("08:00")]);
+  });
+
+  test("keeps the time by which an undo names its stamp", async () => {
+    const at = getInstant("08:30");
+    await enqueueActions("amara-1");
+    queue.enqueueAction(
+      buildAttendanceAction({ at, intent: { type: "depart", visitIndex: 0 } }),
+      "departure",
+    );
+    queue.enqueueAction(
+      buildAttendanceAction({ at, intent: { type: "undoDeparture", visitIndex: 0, replaces: at } }),
+      "undo",
+    );
+    queue.restampAction("amara-1", now);
+    expect(getTimes()).toEqual([now, at, now]);
+  });
 });

@@ -4,6 +4,7 @@ import type { FacilityClient, FirebaseClient } from "../lib/firebase/client";
 import { watchSource } from "../lib/firebase/readSource";
 import { restartListeners } from "../lib/firebase/restartListeners";
 import { getStaffUserSource } from "../lib/office/sources";
+import { diagnoseDenial } from "../lib/queue/diagnoseDenial";
 import { replayAction } from "../lib/queue/replayAction";
 import type { Clock } from "../services/clock";
 import type { KeyValueStorage } from "../utils/storage";
@@ -42,9 +43,7 @@ export async function openUserSession(
   const runner = startQueueRunner(queue, clock, async (action) => {
     const attempt = await replayAction(client, action);
     connection.setState({ hasReplayFailed: attempt.status === "retry" && attempt.isNetworkFailure });
-    // If the device's clock has jumped ahead, every later action would be denied as well.
-    if (attempt.status === "refused" && attempt.refusal.type === "denied") void clock.synchronize();
-    return attempt;
+    return diagnoseDenial(attempt, action, clock);
   });
 
   const stopConnectionWatch = connection.subscribe((state, previous) => {
@@ -60,12 +59,15 @@ export async function openUserSession(
   const stopReconnectTimer = startReconnectTimer(connection, () => void restartListeners(firebase));
 
   const stopStreamWatch = watchSource(client, getStaffUserSource(identity.uid), {
-    // A stream that reconnects proves that there is a network, even if the event that says so was missed.
-    onResult: () =>
+    onResult() {
+      // A stream that reconnects proves that there is a network, even if the event that says so was missed.
       connection.setState(({ hasNetwork, isListening }) => ({
         isListening: true,
         hasNetwork: hasNetwork || !isListening,
-      })),
+      }));
+      // This document grants access, so a denial may no longer hold, such as once an issued password is replaced.
+      queue.retryDeniedActions();
+    },
     onDisconnect: () => connection.setState({ isListening: false }),
     onError: () => connection.setState({ isListening: true }),
   });

@@ -93,7 +93,7 @@ export function StatusCard({ row, onMarkAbsent }: { row: AttendanceRow; onMarkAb
               <Button
                 label="Clear absence"
                 variant="secondary"
-                onPress={() => recordIntent(day, { type: "clearAbsence" })}
+                onPress={() => recordIntent(day, { type: "clearAbsence", replaces: day.absenceReason })}
                 style={styles.button}
               />
             )}

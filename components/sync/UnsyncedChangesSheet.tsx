@@ -10,6 +10,7 @@ import { EmptyState } from "../ui/EmptyState";
 import { ListRow } from "../ui/ListRow";
 import { Sheet } from "../ui/Sheet";
 import { Row } from "../ui/Stack";
+import { RetryButton } from "./RetryButton";
 
 export function UnsyncedChangesSheet({ onClose }: { onClose(): void }) {
   const { queue } = useSession();
@@ -17,16 +18,16 @@ export function UnsyncedChangesSheet({ onClose }: { onClose(): void }) {
   const uploads = useStore(useUploadQueue().store, (state) => state.uploads);
   const pendingItems = items.filter(({ sync }) => sync.status === "pending" || sync.status === "held");
   const refusedItems = items.flatMap(({ action, label, sync }) =>
-    sync.status === "refused" ? [{ id: action.id, label, ...sync.refusal }] : [],
+    sync.status === "refused" ? [{ action, label, refusal: sync.refusal }] : [],
   );
   return (
     <Sheet title="Unsynced changes" onClose={onClose}>
-      {refusedItems.map(({ id, label, message }) => (
-        <Card key={id} title={label} tone="danger">
-          <AppText tone="danger">{message}</AppText>
+      {refusedItems.map(({ action, label, refusal }) => (
+        <Card key={action.id} title={label} tone="danger">
+          <AppText tone="danger">{refusal.message}</AppText>
           <Row wraps>
-            <Button label="Retry" onPress={() => queue.retryAction(id)} />
-            <Button label="Discard" variant="text" onPress={() => queue.discardAction(id)} />
+            <RetryButton action={action} refusal={refusal} />
+            <Button label="Discard" variant="text" onPress={() => queue.discardAction(action.id)} />
           </Row>
         </Card>
       ))}

@@ -9,8 +9,8 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Touchable } from "./Touchable";
 
-/** The toast can appear under the finger, where the second half of a double tap would press its action. */
-const ACTION_DELAY_MS = 350;
+/** The toast takes the place of a list's last row, so a tap already on its way there must not press its action. */
+const ACTION_DELAY_MS = 1_000;
 
 export function ToastBar() {
   const { tones } = useActiveTheme();

@@ -41,7 +41,7 @@ describe("status flow", () => {
   });
 
   test("clearing an absence makes the child expected again", () => {
-    expect(applyIntent(absentDay, "09:00", { type: "clearAbsence" }).value).toMatchObject({
+    expect(applyIntent(absentDay, "09:00", { type: "clearAbsence", replaces: "fever" }).value).toMatchObject({
       status: "expected",
       absenceReason: null,
     });
@@ -142,6 +142,12 @@ describe("replay", () => {
 
   test("an arrival that meets a colleague's absence is a conflict", () => {
     expect(applyIntent(absentDay, "08:00", ARRIVE)).toMatchObject(CONFLICT);
+  });
+
+  test("clearing an absence whose reason a colleague has since changed is a conflict", () => {
+    expect(applyIntent(absentDay, "07:00", { type: "clearAbsence", replaces: "holiday" })).toMatchObject(
+      CONFLICT,
+    );
   });
 
   test("a late arrival, applied as a correction, never marks a departed child present", () => {

@@ -24,10 +24,14 @@ function markAbsent(
   return acceptChange({ ...day, status: "absent", absenceReason: reason });
 }
 
-function clearAbsence(day: AttendanceDay): Outcome<AttendanceDay> {
-  return day.status === "absent"
-    ? acceptChange({ ...day, status: "expected", absenceReason: null })
-    : skipChange();
+function clearAbsence(
+  day: AttendanceDay,
+  { replaces }: IntentOfType<"clearAbsence">,
+): Outcome<AttendanceDay> {
+  if (day.status !== "absent") return skipChange();
+  if (day.absenceReason !== replaces)
+    return refuseChange(`The absence has since changed to: ${day.absenceReason}.`, "conflict");
+  return acceptChange({ ...day, status: "expected", absenceReason: null });
 }
 
 function setPickupNote(
@@ -60,7 +64,7 @@ function applyIntent(day: AttendanceDay, { intent, at, timezone }: AttendanceAct
     case "markAbsent":
       return markAbsent(day, intent);
     case "clearAbsence":
-      return clearAbsence(day);
+      return clearAbsence(day, intent);
     case "setPickupNote":
       return setPickupNote(day, intent);
     case "logCall":

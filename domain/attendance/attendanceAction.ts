@@ -1,6 +1,7 @@
 import * as v from "valibot";
-import { actionBaseEntries } from "../queue/actionBase";
+import { actionBaseEntries, type ActionStamp } from "../queue/actionBase";
 import { defineText, instantSchema, localDateSchema } from "../schemas";
+import type { AttendanceDay } from "./attendanceDay";
 
 export const absenceReasonSchema = defineText(200, "Give a reason for the absence.");
 export const pickupNoteSchema = defineText(500);
@@ -36,7 +37,7 @@ const attendanceIntentSchema = v.variant("type", [
   }),
   v.object({ type: v.literal("undoDeparture"), visitIndex, replaces: instantSchema }),
   v.object({ type: v.literal("markAbsent"), reason: absenceReasonSchema, replaces: v.nullable(v.string()) }),
-  v.object({ type: v.literal("clearAbsence") }),
+  v.object({ type: v.literal("clearAbsence"), replaces: v.nullable(v.string()) }),
   v.object({ type: v.literal("setPickupNote"), note: pickupNoteSchema, replaces: v.nullable(v.string()) }),
   v.object({ type: v.literal("logCall"), guardianName: v.string(), outcome: callOutcomeSchema }),
 ]);
@@ -51,3 +52,11 @@ export const attendanceActionSchema = v.object({
   intent: attendanceIntentSchema,
 });
 export type AttendanceAction = v.InferOutput<typeof attendanceActionSchema>;
+
+export function createAttendanceAction(
+  stamp: ActionStamp,
+  { id, childId, date }: AttendanceDay,
+  intent: AttendanceIntent,
+): AttendanceAction {
+  return { ...stamp, kind: "attendance", documentId: id, childId, date, intent };
+}

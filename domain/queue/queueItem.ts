@@ -1,5 +1,6 @@
 import * as v from "valibot";
-import { refusalSchema, type Outcome, type RefusedOutcome } from "../outcome";
+import { isUndoOf } from "../attendance/intents";
+import { refusalSchema, type Outcome, type Refusal, type RefusedOutcome } from "../outcome";
 import { instantSchema } from "../schemas";
 import { actionSchema, getLaneKey, type Action } from "./action";
 
@@ -38,13 +39,36 @@ export function isUnsynced(item: QueueItem): boolean {
   return item.sync.status !== "committed";
 }
 
-/** The first pending item of each lane, leaving out lanes that an access denial holds back. */
+export function hasRefusalType({ sync }: QueueItem, type: Refusal["type"]): boolean {
+  return sync.status === "refused" && sync.refusal.type === type;
+}
+
+/** The unsynced items from `item` onwards in its lane. */
+export function selectLaneTail(items: readonly QueueItem[], item: QueueItem): QueueItem[] {
+  const laneKey = getLaneKey(item.action);
+  return items.filter(
+    (other) => other.sequence >= item.sequence && isUnsynced(other) && getLaneKey(other.action) === laneKey,
+  );
+}
+
+/** Whether a later one of `items` takes the item's action back. */
+export function isItemUndone(items: readonly QueueItem[], { action, sequence }: QueueItem): boolean {
+  if (action.kind !== "attendance") return false;
+  return items.some(
+    (other) =>
+      other.sequence > sequence &&
+      other.action.kind === "attendance" &&
+      other.action.documentId === action.documentId &&
+      isUndoOf(other.action, action),
+  );
+}
+
+/** The first pending item of each lane, leaving out lanes that a refusal holds back. */
 export function selectLaneHeads(items: readonly QueueItem[]): QueueItem[] {
   const headsByLane = new Map<string, QueueItem>();
   for (const item of items) {
-    const { sync } = item;
     const occupiesLane =
-      sync.status === "pending" || (sync.status === "refused" && sync.refusal.type === "denied");
+      item.sync.status === "pending" || hasRefusalType(item, "denied") || hasRefusalType(item, "clock");
     if (!occupiesLane) continue;
     const laneKey = getLaneKey(item.action);
     if (!headsByLane.has(laneKey)) headsByLane.set(laneKey, item);

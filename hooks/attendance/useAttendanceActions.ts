@@ -1,7 +1,11 @@
 import { useMemo } from "react";
 import { useSession } from "../../contexts/SessionContext";
 import { applyAttendanceAction } from "../../domain/attendance/applyAttendanceAction";
-import type { AttendanceAction, AttendanceIntent } from "../../domain/attendance/attendanceAction";
+import {
+  createAttendanceAction,
+  type AttendanceAction,
+  type AttendanceIntent,
+} from "../../domain/attendance/attendanceAction";
 import type { AttendanceDay } from "../../domain/attendance/attendanceDay";
 import type { AttendanceRow } from "../../domain/attendance/attendanceRows";
 import { describeAttendanceAction } from "../../domain/attendance/describeAttendanceAction";
@@ -29,14 +33,7 @@ function createAttendanceActions(queue: ActionQueue, createStamp: () => ActionSt
     intent: AttendanceIntent,
     stamp = createStamp(),
   ): Outcome<AttendanceDay> {
-    const action: AttendanceAction = {
-      ...stamp,
-      kind: "attendance",
-      documentId: day.id,
-      childId: day.childId,
-      date: day.date,
-      intent,
-    };
+    const action = createAttendanceAction(stamp, day, intent);
     const outcome = applyAttendanceAction(day, action);
     if (outcome.status === "accepted") queue.enqueueAction(action, getLabel(day, action));
     return outcome;
@@ -52,11 +49,19 @@ function createAttendanceActions(queue: ActionQueue, createStamp: () => ActionSt
     if (outcome.status === "refused") presentToast({ message: outcome.refusal.message, tone: "danger" });
     if (outcome.status !== "accepted") return;
     const isDeparture = intent.type === "depart";
+    const undoStamp = () => {
+      undoLatestStamp(outcome.value, ownDay.absenceReason);
+      // The toast covers tiles, so a tap meant for one of them can press Undo. That must not go unnoticed.
+      presentToast({
+        message: `${isDeparture ? "Departure" : "Arrival"} of ${name} undone`,
+        tone: "warning",
+      });
+    };
     playHapticTick();
     presentToast({
       message: `${name} ${isDeparture ? "departed" : "arrived"}`,
       tone: isDeparture ? "info" : "success",
-      action: { label: "Undo", onPress: () => undoLatestStamp(outcome.value, ownDay.absenceReason) },
+      action: { label: "Undo", onPress: undoStamp },
     });
   }
 
@@ -71,6 +76,8 @@ function createAttendanceActions(queue: ActionQueue, createStamp: () => ActionSt
 
     /** Overrides a colleague's value with that of the user's conflicting `action`. */
     applyAsCorrection({ ownDay }: AttendanceRow, action: AttendanceAction): void {
+      // If `ownDay` holds the action, the colleague's value has since been removed and nothing is left to override.
+      if (ownDay.history.some((line) => line.id === action.id)) return queue.retryAction(action.id);
       const correction = { ...action, at: createStamp().at, intent: buildCorrectionIntent(ownDay, action) };
       queue.reviseAction(correction, getLabel(ownDay, correction));
     },

@@ -14,8 +14,7 @@ import { replaySleepCheck } from "../sleep/replaySleepCheck";
 /** `retry` means that the outcome is unknown or temporary, so the same action must be replayed. */
 export type ReplayAttempt = ReplayResult | { status: "retry"; isNetworkFailure: boolean };
 
-const DENIED_MESSAGE =
-  "The server refused this change. You may no longer be on this class, or this device's clock may be wrong.";
+const DENIED_MESSAGE = "The server refused this change. You may no longer be on this class.";
 
 function dispatchAction(client: FacilityClient, action: Action): Promise<ReplayResult> {
   switch (action.kind) {

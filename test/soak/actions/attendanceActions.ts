@@ -1,4 +1,5 @@
 import { applyAttendanceAction } from "../../../domain/attendance/applyAttendanceAction";
+import { createAttendanceAction } from "../../../domain/attendance/attendanceAction";
 import {
   buildArrivalEdit,
   buildArrivalIntent,
@@ -18,7 +19,7 @@ export function listAttendanceIntents(day, uniqueText: string) {
     buildUndoIntent(day),
     firstArrival && buildArrivalEdit(day, 0, new Date(firstArrival.getTime() - 3 * MINUTE_MS)),
     !day.arrivedAt && { type: "markAbsent", reason: uniqueText, replaces: day.absenceReason },
-    day.status === "absent" && { type: "clearAbsence" },
+    day.status === "absent" && { type: "clearAbsence", replaces: day.absenceReason },
     { type: "setPickupNote", note: uniqueText, replaces: day.pickupNote },
     { type: "logCall", guardianName: "Guardian", outcome: "No answer" },
   ].filter(Boolean);
@@ -27,13 +28,6 @@ export function listAttendanceIntents(day, uniqueText: string) {
 export function generateAttendanceAction({ view, stamp, random }) {
   const day = random.pickItem(view.attendanceRows).ownDay;
   const intent = random.pickItem(listAttendanceIntents(day, stamp.id));
-  const action = {
-    ...stamp,
-    kind: "attendance",
-    documentId: day.id,
-    childId: day.childId,
-    date: day.date,
-    intent,
-  };
+  const action = createAttendanceAction(stamp, day, intent);
   return applyAttendanceAction(day, action).status === "accepted" ? action : null;
 }
