@@ -3,7 +3,7 @@ import { useIntentForm, type IntentInput } from "../../hooks/attendance/useInten
 import { Button } from "../ui/Button";
 import { Chip } from "../ui/Chip";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
-import { Sheet } from "../ui/Sheet";
+import { EditSheet } from "../ui/EditSheet";
 import { Row } from "../ui/Stack";
 import { TextField, type TextFieldProps } from "../ui/TextField";
 
@@ -23,10 +23,10 @@ interface IntentSheetProps {
 export function IntentSheet({ day, form, onClose }: IntentSheetProps) {
   const { text, saveText, fieldProps } = useIntentForm(day, form, onClose);
   return (
-    <Sheet
+    <EditSheet
       title={form.title}
       onClose={onClose}
-      ignoresBackdrop={text !== form.initialText}
+      isDirty={text !== form.initialText}
       footer={<Button label="Save" onPress={() => saveText(text)} />}
     >
       {form.suggestions && (
@@ -39,6 +39,6 @@ export function IntentSheet({ day, form, onClose }: IntentSheetProps) {
         </DoubleTapGuard>
       )}
       <TextField {...form.field} {...fieldProps} autoFocus={!form.suggestions} />
-    </Sheet>
+    </EditSheet>
   );
 }

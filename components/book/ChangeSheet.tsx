@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import type { Control, DefaultValues, FieldValues, Path } from "react-hook-form";
 import type * as v from "valibot";
 import type { EntryChange } from "../../domain/book/entryChange";
@@ -6,9 +6,8 @@ import type { EntryRow } from "../../domain/book/entryRows";
 import { useChangeBatch } from "../../hooks/book/useChangeBatch";
 import { useEntryChanges } from "../../hooks/book/useEntryChanges";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
-import { Sheet } from "../ui/Sheet";
+import { EditSheet } from "../ui/EditSheet";
 
 export interface RowEdit<TRow> {
   /** The stored row when the sheet opened, or null for a new one. */
@@ -43,7 +42,6 @@ export function ChangeSheet<TInput extends FieldValues, TOutput>(props: ChangeSh
     props;
   const { recordChange } = useEntryChanges();
   const recordBatch = useChangeBatch();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const { form, control, submitForm, isDirty } = useSchemaForm({
     schema,
     defaultValues,
@@ -61,25 +59,15 @@ export function ChangeSheet<TInput extends FieldValues, TOutput>(props: ChangeSh
     onClose();
   }
 
-  const footer = isDiscarding ? (
-    <>
-      <Banner tone="warning" message="Discard your changes?" />
-      <Button label="Discard" variant="danger" onPress={onClose} />
-      <Button label="Keep editing" variant="secondary" onPress={() => setIsDiscarding(false)} />
-    </>
-  ) : (
+  const footer = (
     <>
       <Button label="Save" onPress={submitForm} />
       {removal && <Button label="Remove" variant="secondary" onPress={() => removeRow(removal)} />}
     </>
   );
   return (
-    <Sheet
-      title={`${subject} for ${row.name}`}
-      footer={footer}
-      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
-    >
+    <EditSheet title={`${subject} for ${row.name}`} footer={footer} isDirty={isDirty} onClose={onClose}>
       {children(control, submitForm)}
-    </Sheet>
+    </EditSheet>
   );
 }

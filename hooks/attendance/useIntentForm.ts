@@ -31,7 +31,10 @@ export function useIntentForm(day: AttendanceDay, input: IntentInput, onSaved: (
       value: text,
       error,
       enterKeyHint: "done" as const,
-      onChangeText: setText,
+      onChangeText(typedText: string) {
+        setText(typedText);
+        setError(null);
+      },
       onSubmitEditing: () => saveText(text),
     },
   };
