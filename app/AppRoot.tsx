@@ -11,7 +11,7 @@ import { PushRegistrarProvider } from "./push/PushRegistrarProvider";
 import { RecoveryBoundary } from "./RecoveryBoundary";
 import { WorkspaceGate } from "./WorkspaceGate";
 
-const SignInScreen = createLazyScreen(async () => (await import("./account/SignInScreen")).SignInScreen);
+const SignInScreen = createLazyScreen((chunk) => chunk.SignInScreen);
 
 export function AppRoot({ services, signInStore }: { services: AppServices; signInStore: SignInStore }) {
   const theme = useSystemTheme();

@@ -14,9 +14,7 @@ import { combineLoadStates, getLoadedData } from "../stores/loadState";
 import { createLazyScreen } from "./navigation/lazyScreen";
 import { RootNavigator } from "./navigation/RootNavigator";
 
-const FirstPasswordScreen = createLazyScreen(
-  async () => (await import("./account/FirstPasswordScreen")).FirstPasswordScreen,
-);
+const FirstPasswordScreen = createLazyScreen((chunk) => chunk.FirstPasswordScreen);
 
 /** Loads the user, the facility and its classes, and mounts the navigator once it has all three. */
 export function WorkspaceGate() {

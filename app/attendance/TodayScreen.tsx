@@ -7,9 +7,6 @@ import { ClassScreen } from "../../components/account/ClassScreen";
 import { NoClassScreen } from "../../components/account/NoClassScreen";
 import { AttendanceBoard } from "../../components/attendance/AttendanceBoard";
 import { CountPills } from "../../components/attendance/CountPills";
-import { HandoverBanner } from "../../components/board/HandoverBanner";
-import { MissingDepartureBanner } from "../../components/safety/MissingDepartureBanner";
-import { SleepCheckBanner } from "../../components/sleep/SleepCheckBanner";
 import { Banner } from "../../components/ui/Banner";
 import { DateBar } from "../../components/ui/DateBar";
 import { EmptyState } from "../../components/ui/EmptyState";
@@ -20,6 +17,7 @@ import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { countAttendance, type CountCategory } from "../../domain/attendance/attendanceCounts";
 import type { ClassRoom } from "../../domain/office/classRoom";
 import { isFacilityOpen } from "../../domain/office/facility";
+import type { LocalDate } from "../../domain/schemas";
 import { formatDate } from "../../domain/time/zonedTime";
 import { useAttendanceRows } from "../../hooks/attendance/useAttendanceRows";
 import { useMissingDayCreation } from "../../hooks/attendance/useMissingDayCreation";
@@ -28,8 +26,64 @@ import { useIsTablet } from "../../hooks/useIsTablet";
 import { useSelectedClass } from "../../hooks/useSelectedClass";
 import { useViewedDate } from "../../hooks/useViewedDate";
 import { getLoadedData } from "../../stores/loadState";
+import { createLazyScreen } from "../navigation/lazyScreen";
 import type { TabScreenProps } from "../navigation/routeTypes";
 
+const TodayBanners = createLazyScreen((chunk) => chunk.TodayBanners, { drawsPlaceholder: false });
+
+interface ClassDayProps {
+  classRoom: ClassRoom;
+  date: LocalDate;
+  filter: CountCategory;
+}
+
+function ClassCounts({
+  classRoom,
+  date,
+  filter,
+  onSelect,
+}: ClassDayProps & { onSelect(filter: CountCategory): void }) {
+  const days = getLoadedData(useAttendanceRows(classRoom.id, date))?.map((row) => row.day);
+  return <CountPills counts={days ? countAttendance(days) : null} selected={filter} onSelect={onSelect} />;
+}
+
+interface ClassTilesProps extends ClassDayProps, Pick<TabScreenProps<"Today">, "navigation"> {
+  today: LocalDate;
+}
+
+function ClassTiles({ classRoom, date, today, filter, navigation }: ClassTilesProps) {
+  const classId = classRoom.id;
+  const rowsState = useAttendanceRows(classId, date);
+  useMissingDayCreation(classId, today);
+  usePreloadedContacts(rowsState.status === "ready" ? classId : null);
+  return (
+    <>
+      <Loaded
+        state={rowsState}
+        empty={
+          <EmptyState
+            icon={Users}
+            title={MESSAGES.noChildren}
+            message="An admin adds children in the Office."
+          />
+        }
+      >
+        {(rows) => (
+          <AttendanceBoard
+            rows={rows}
+            isToday={date === today}
+            filter={filter}
+            onOpenDetail={(childId) => navigation.navigate("AttendanceDetail", { classId, date, childId })}
+          />
+        )}
+      </Loaded>
+      {/* Below the grid, a banner that appears moves no tile. Mounted after it, its queries delay none. */}
+      {rowsState.status !== "loading" && <TodayBanners classRoom={classRoom} navigation={navigation} />}
+    </>
+  );
+}
+
+/** The counts and the tiles each read the attendance themselves, so that a tap does not render this frame. */
 function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & { classRoom: ClassRoom }) {
   const classId = classRoom.id;
   const { facility } = useWorkspace();
@@ -37,11 +91,7 @@ function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & 
   const { date, today, setDate } = useViewedDate(route.params?.date, navigation.setParams);
   const [filter, setFilter] = useState<CountCategory>("expected");
   const [isDateBarOpen, setIsDateBarOpen] = useState(false);
-  const rowsState = useAttendanceRows(classId, date);
-  const days = getLoadedData(rowsState)?.map((row) => row.day);
   const isToday = date === today;
-  useMissingDayCreation(classId, today);
-  usePreloadedContacts(days ? classId : null);
 
   const dateBar = <DateBar date={date} today={today} onChange={setDate} />;
   return (
@@ -70,7 +120,7 @@ function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & 
       headerContent={
         <>
           {!isTablet && (isDateBarOpen || !isToday) && dateBar}
-          <CountPills counts={days ? countAttendance(days) : null} selected={filter} onSelect={setFilter} />
+          <ClassCounts classRoom={classRoom} date={date} filter={filter} onSelect={setFilter} />
         </>
       }
     >
@@ -82,41 +132,7 @@ function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & 
           message={`${facility.name} ${isToday ? "is closed today" : "was closed on this day"}.`}
         />
       )}
-      <Loaded
-        state={rowsState}
-        empty={
-          <EmptyState
-            icon={Users}
-            title={MESSAGES.noChildren}
-            message="An admin adds children in the Office."
-          />
-        }
-      >
-        {(rows) => (
-          <AttendanceBoard
-            rows={rows}
-            isToday={isToday}
-            filter={filter}
-            onOpenDetail={(childId) => navigation.navigate("AttendanceDetail", { classId, date, childId })}
-          />
-        )}
-      </Loaded>
-      {/* Below the grid, a banner that appears moves no tile. Mounted after it, its queries delay none. */}
-      {rowsState.status !== "loading" && (
-        <>
-          <MissingDepartureBanner
-            classId={classId}
-            onOpenDetail={(day) =>
-              navigation.navigate("AttendanceDetail", { classId, date: day.date, childId: day.childId })
-            }
-          />
-          <HandoverBanner classId={classId} onPress={(postId) => navigation.navigate("Board", { postId })} />
-          <SleepCheckBanner
-            classRoom={classRoom}
-            onPress={() => navigation.navigate("SleepCheck", { classId })}
-          />
-        </>
-      )}
+      <ClassTiles classRoom={classRoom} date={date} today={today} filter={filter} navigation={navigation} />
     </ClassScreen>
   );
 }

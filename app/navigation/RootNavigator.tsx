@@ -5,11 +5,12 @@ import { useSession } from "../../contexts/SessionContext";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { addDays } from "../../domain/time/zonedTime";
 import { useActiveTheme } from "../../hooks/useActiveTheme";
+import { useHasElapsed } from "../../hooks/useHasElapsed";
 import { useToday } from "../../hooks/useNow";
 import { useSelectedClass } from "../../hooks/useSelectedClass";
 import { ClassPickerScreen } from "../account/ClassPickerScreen";
 import { RecoveryBoundary } from "../RecoveryBoundary";
-import { createLazyScreen, preloadScreens } from "./lazyScreen";
+import { createLazyScreen } from "./lazyScreen";
 import type { StackParamList } from "./routeTypes";
 import { STACK_ROUTES } from "./stackRoutes";
 import { TabNavigator } from "./TabNavigator";
@@ -20,9 +21,14 @@ const PRELOAD_DELAY_MS = 500;
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-const BackgroundTasks = createLazyScreen(async () => (await import("../BackgroundTasks")).BackgroundTasks, {
+const BackgroundTasks = createLazyScreen((chunk) => chunk.BackgroundTasks, {
   drawsPlaceholder: false,
 });
+
+/** Mounting them also loads every other screen, so that each opens at once and without a connection. */
+function DelayedBackgroundTasks() {
+  return useHasElapsed(PRELOAD_DELAY_MS) ? <BackgroundTasks /> : null;
+}
 
 function getPathsByName(routes: { name: string; path: string }[]): Record<string, string> {
   return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
@@ -51,11 +57,6 @@ export function RootNavigator() {
   const isAdmin = useWorkspace().user.role === "admin";
   const today = useToday();
 
-  useEffect(() => {
-    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   useEffect(() => cache.evictResultsBefore(addDays(today, -1)), [cache, today]);
 
   return (
@@ -79,7 +80,7 @@ export function RootNavigator() {
           ),
         )}
       </Stack.Navigator>
-      <BackgroundTasks />
+      <DelayedBackgroundTasks />
     </NavigationContainer>
   );
 }

@@ -1,14 +1,14 @@
 import type { ComponentType } from "react";
-import { createLazyScreen } from "./lazyScreen";
+import { createLazyScreen, type LazyChunk } from "./lazyScreen";
 import type { StackParamList, StackScreenProps } from "./routeTypes";
 
 function defineRoute<TName extends keyof StackParamList>(
   name: TName,
   path: string,
-  importScreen: () => Promise<ComponentType<StackScreenProps<TName>>>,
+  selectScreen: (chunk: LazyChunk) => ComponentType<StackScreenProps<TName>>,
 ) {
   // The signature has checked the screen's props against its name, so the list can drop them.
-  return { name, path, component: createLazyScreen(importScreen) as ComponentType<object> };
+  return { name, path, component: createLazyScreen(selectScreen) as ComponentType<object> };
 }
 
 /** Every screen above the tabs, with its address in a browser. */
@@ -16,123 +16,31 @@ export const STACK_ROUTES = [
   defineRoute(
     "AttendanceDetail",
     "attendance/:classId/:date/:childId",
-    async () => (await import("../attendance/screens")).AttendanceDetailScreen,
+    (chunk) => chunk.AttendanceDetailScreen,
   ),
-  defineRoute(
-    "SafetyCard",
-    "safety/:childId",
-    async () => (await import("../safety/screens")).SafetyCardScreen,
-  ),
-  defineRoute(
-    "RollCall",
-    "roll-call/:classId",
-    async () => (await import("../safety/screens")).RollCallScreen,
-  ),
-  defineRoute(
-    "PostCompose",
-    "board/compose",
-    async () => (await import("../board/screens")).PostComposeScreen,
-  ),
-  defineRoute(
-    "ChildDayEntry",
-    "book/:classId/:date/:childId",
-    async () => (await import("../book/screens")).ChildDayEntryScreen,
-  ),
-  defineRoute(
-    "NoticeCompose",
-    "notices/:noticeId/compose",
-    async () => (await import("../notices/screens")).NoticeComposeScreen,
-  ),
-  defineRoute(
-    "NoticeDetail",
-    "notices/:noticeId",
-    async () => (await import("../notices/screens")).NoticeDetailScreen,
-  ),
-  defineRoute(
-    "NoticeReadStatus",
-    "notices/:noticeId/read-status",
-    async () => (await import("../notices/screens")).NoticeReadStatusScreen,
-  ),
-  defineRoute(
-    "OfficeOverview",
-    "office/overview",
-    async () => (await import("../overview/screens")).OfficeOverviewScreen,
-  ),
-  defineRoute(
-    "OfficeRegister",
-    "office/register",
-    async () => (await import("../reports/screens")).OfficeRegisterScreen,
-  ),
-  defineRoute(
-    "OfficeNotebook",
-    "office/notebook",
-    async () => (await import("../reports/screens")).OfficeNotebookScreen,
-  ),
-  defineRoute(
-    "OfficeSleepLog",
-    "office/sleep-log",
-    async () => (await import("../reports/screens")).OfficeSleepLogScreen,
-  ),
-  defineRoute(
-    "OfficeDrillLog",
-    "office/drill-log",
-    async () => (await import("../reports/screens")).OfficeDrillLogScreen,
-  ),
-  defineRoute(
-    "ChangePassword",
-    "settings/password",
-    async () => (await import("../account/screens")).ChangePasswordScreen,
-  ),
-  defineRoute(
-    "OfficeChildren",
-    "office/children",
-    async () => (await import("../office/screens")).OfficeChildrenScreen,
-  ),
-  defineRoute(
-    "OfficeChild",
-    "office/children/:childId",
-    async () => (await import("../office/screens")).OfficeChildScreen,
-  ),
-  defineRoute(
-    "OfficeClasses",
-    "office/classes",
-    async () => (await import("../office/screens")).OfficeClassesScreen,
-  ),
-  defineRoute(
-    "OfficeStaff",
-    "office/staff",
-    async () => (await import("../office/screens")).OfficeStaffScreen,
-  ),
-  defineRoute(
-    "OfficeFacility",
-    "office/facility",
-    async () => (await import("../office/screens")).OfficeFacilityScreen,
-  ),
-  defineRoute(
-    "OfficeCalendar",
-    "office/calendar",
-    async () => (await import("../office/screens")).OfficeCalendarScreen,
-  ),
-  defineRoute(
-    "OfficeImport",
-    "office/import",
-    async () => (await import("../roster/screens")).OfficeImportScreen,
-  ),
-  defineRoute("RoomMeal", "room/:classId/meal", async () => (await import("../room/screens")).RoomMealScreen),
-  defineRoute("RoomNap", "room/:classId/nap", async () => (await import("../room/screens")).RoomNapScreen),
-  defineRoute(
-    "RoomToileting",
-    "room/:classId/toileting",
-    async () => (await import("../room/screens")).RoomToiletingScreen,
-  ),
-  defineRoute(
-    "SleepCheck",
-    "room/:classId/sleep-check",
-    async () => (await import("../sleep/screens")).SleepCheckScreen,
-  ),
-  defineRoute(
-    "SendAll",
-    "room/:classId/send-all",
-    async () => (await import("../room/screens")).SendAllScreen,
-  ),
+  defineRoute("SafetyCard", "safety/:childId", (chunk) => chunk.SafetyCardScreen),
+  defineRoute("RollCall", "roll-call/:classId", (chunk) => chunk.RollCallScreen),
+  defineRoute("PostCompose", "board/compose", (chunk) => chunk.PostComposeScreen),
+  defineRoute("ChildDayEntry", "book/:classId/:date/:childId", (chunk) => chunk.ChildDayEntryScreen),
+  defineRoute("NoticeCompose", "notices/:noticeId/compose", (chunk) => chunk.NoticeComposeScreen),
+  defineRoute("NoticeDetail", "notices/:noticeId", (chunk) => chunk.NoticeDetailScreen),
+  defineRoute("NoticeReadStatus", "notices/:noticeId/read-status", (chunk) => chunk.NoticeReadStatusScreen),
+  defineRoute("OfficeOverview", "office/overview", (chunk) => chunk.OfficeOverviewScreen),
+  defineRoute("OfficeRegister", "office/register", (chunk) => chunk.OfficeRegisterScreen),
+  defineRoute("OfficeNotebook", "office/notebook", (chunk) => chunk.OfficeNotebookScreen),
+  defineRoute("OfficeSleepLog", "office/sleep-log", (chunk) => chunk.OfficeSleepLogScreen),
+  defineRoute("OfficeDrillLog", "office/drill-log", (chunk) => chunk.OfficeDrillLogScreen),
+  defineRoute("ChangePassword", "settings/password", (chunk) => chunk.ChangePasswordScreen),
+  defineRoute("OfficeChildren", "office/children", (chunk) => chunk.OfficeChildrenScreen),
+  defineRoute("OfficeChild", "office/children/:childId", (chunk) => chunk.OfficeChildScreen),
+  defineRoute("OfficeClasses", "office/classes", (chunk) => chunk.OfficeClassesScreen),
+  defineRoute("OfficeStaff", "office/staff", (chunk) => chunk.OfficeStaffScreen),
+  defineRoute("OfficeFacility", "office/facility", (chunk) => chunk.OfficeFacilityScreen),
+  defineRoute("OfficeCalendar", "office/calendar", (chunk) => chunk.OfficeCalendarScreen),
+  defineRoute("OfficeImport", "office/import", (chunk) => chunk.OfficeImportScreen),
+  defineRoute("RoomMeal", "room/:classId/meal", (chunk) => chunk.RoomMealScreen),
+  defineRoute("RoomNap", "room/:classId/nap", (chunk) => chunk.RoomNapScreen),
+  defineRoute("RoomToileting", "room/:classId/toileting", (chunk) => chunk.RoomToiletingScreen),
+  defineRoute("SleepCheck", "room/:classId/sleep-check", (chunk) => chunk.SleepCheckScreen),
+  defineRoute("SendAll", "room/:classId/send-all", (chunk) => chunk.SendAllScreen),
 ];

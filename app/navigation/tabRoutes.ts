@@ -31,26 +31,26 @@ export const TAB_ROUTES = [
   defineTab(
     "Book",
     BookOpen,
-    createLazyScreen(async () => (await import("../book/screens")).BookScreen),
+    createLazyScreen((chunk) => chunk.BookScreen),
   ),
   defineTab(
     "Notices",
     Megaphone,
-    createLazyScreen(async () => (await import("../notices/screens")).NoticesScreen),
+    createLazyScreen((chunk) => chunk.NoticesScreen),
   ),
   defineTab(
     "Board",
     MessagesSquare,
-    createLazyScreen(async () => (await import("../board/screens")).BoardScreen),
+    createLazyScreen((chunk) => chunk.BoardScreen),
   ),
   defineTab(
     "Office",
     Briefcase,
-    createLazyScreen(async () => (await import("../office/screens")).OfficeScreen),
+    createLazyScreen((chunk) => chunk.OfficeScreen),
   ),
   defineTab(
     "Settings",
     Settings,
-    createLazyScreen(async () => (await import("../settings/screens")).SettingsScreen),
+    createLazyScreen((chunk) => chunk.SettingsScreen),
   ),
 ];
