@@ -1,15 +1,14 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { AttendanceRow } from "../../domain/attendance/attendanceRows";
 import { formatTime } from "../../domain/time/timeText";
-import { useDeferredRemovals } from "../../hooks/useDeferredRemovals";
 import { useIsTablet } from "../../hooks/useIsTablet";
 import { useNow, useToday } from "../../hooks/useNow";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { useStaffNames } from "../../hooks/useStaffNames";
 import { AppText } from "../ui/AppText";
+import { List } from "../ui/List";
 import { ChildTile, TILE_MARGIN } from "./ChildTile";
 import { describeStatus } from "./describeStatus";
 
@@ -24,13 +23,14 @@ interface ChildGridProps {
   onOpenDetail(childId: string): void;
 }
 
-export function ChildGrid({ rows: latestRows, onPress, onOpenDetail }: ChildGridProps) {
-  const rows = useDeferredRemovals(latestRows);
+export function ChildGrid({ rows, onPress, onOpenDetail }: ChildGridProps) {
   const { timezone } = useWorkspace().facility;
   const { width } = useWindowDimensions();
   const now = useNow();
   const today = useToday();
-  const getStaffName = useStaffNames();
+  const getStaffName = useStaffNames(
+    rows.flatMap(({ waitingItems }) => waitingItems[0]?.action.authorId ?? []),
+  );
   const handlePress = useStableCallback(onPress);
   const handleOpenDetail = useStableCallback(onOpenDetail);
   const columnCount = useIsTablet()
@@ -74,7 +74,7 @@ export function ChildGrid({ rows: latestRows, onPress, onOpenDetail }: ChildGrid
   }
 
   return (
-    <FlashList
+    <List
       data={items}
       numColumns={columnCount}
       renderItem={renderItem}

@@ -8,7 +8,7 @@ import { Card } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
 
 export function HistoryCard({ day, timezone }: { day: AttendanceDay; timezone: string }) {
-  const getStaffName = useStaffNames();
+  const getStaffName = useStaffNames(day.history.map((line) => line.by));
 
   function formatChangeTime(instant: Date): string {
     const date = getDateInZone(instant, timezone);

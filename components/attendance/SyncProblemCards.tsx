@@ -10,7 +10,7 @@ import { Row } from "../ui/Stack";
 /** A child's changes that need a decision: the user's refused ones, and those that a colleague left on this device. */
 export function SyncProblemCards({ row }: { row: AttendanceRow }) {
   const { applyAsCorrection, adoptWaitingActions, discardAction, retryAction } = useAttendanceActions();
-  const getStaffName = useStaffNames();
+  const getStaffName = useStaffNames(row.waitingItems.map(({ action }) => action.authorId));
   const [firstWaitingItem] = row.waitingItems;
   return (
     <>

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
@@ -12,6 +12,7 @@ import { useSeenReceipts } from "../../hooks/board/useSeenReceipts";
 import { useNow } from "../../hooks/useNow";
 import { useQueueItems } from "../../hooks/useQueue";
 import { useStaffNames } from "../../hooks/useStaffNames";
+import { List } from "../ui/List";
 import { Loaded } from "../ui/Loaded";
 import { PostCard } from "./PostCard";
 import { PostOverlay, type PostOverlayType } from "./PostOverlay";
@@ -31,7 +32,7 @@ export function PostList({ feed, visit, targetPostId, onTargetReached }: PostLis
   const { posts, pageState, loadOlderPosts } = feed;
   const { user } = useWorkspace();
   const now = useNow();
-  const getStaffName = useStaffNames();
+  const getStaffName = useStaffNames(posts.map((post) => post.authorId));
   const postItems = useQueueItems("staffPost");
   const { acknowledgePost } = usePostActions();
   const list = useRef<FlashListRef<StaffPost>>(null);
@@ -52,7 +53,7 @@ export function PostList({ feed, visit, targetPostId, onTargetReached }: PostLis
 
   return (
     <>
-      <FlashList
+      <List
         ref={list}
         data={posts}
         keyExtractor={({ id }) => id}

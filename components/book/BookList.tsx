@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
 import type { EntryRow } from "../../domain/book/entryRows";
 import type { LocalDate } from "../../domain/schemas";
 import { useParentEntries } from "../../hooks/book/useParentEntries";
 import { useStableCallback } from "../../hooks/useStableCallback";
+import { List } from "../ui/List";
 import { BookRow } from "./BookRow";
 
 interface BookListProps {
@@ -19,7 +19,7 @@ export function BookList({ classId, date, rows, selectedChildId, onSelect }: Boo
   const parentEntriesState = useParentEntries(classId, date);
   const handleSelect = useStableCallback(onSelect);
   return (
-    <FlashList
+    <List
       data={rows}
       renderItem={({ item }) => (
         <BookRow

@@ -40,10 +40,10 @@ function ChildSummary({ row: { day } }: { row: EntryRow }) {
 }
 
 function WaitingChangesBanner({ entryId }: { entryId: string }) {
-  const getStaffName = useStaffNames();
   const item = useQueueItems("dailyEntry", "colleagueItems").find(
     ({ action }) => action.documentId === entryId,
   );
+  const getStaffName = useStaffNames(item ? [item.action.authorId] : []);
   if (!item) return null;
   const message = `${getStaffName(item.action.authorId)} left changes to this entry on this device. They sync when that person signs in here.`;
   return <Banner tone="warning" icon={RefreshCw} message={message} />;

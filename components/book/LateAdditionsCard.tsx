@@ -18,7 +18,7 @@ function AdditionLine({
   isConflicting?: boolean;
 }) {
   const { timezone, temperatureUnit } = useWorkspace().facility;
-  const getStaffName = useStaffNames();
+  const getStaffName = useStaffNames([authorId]);
   return (
     <Column gap="tiny">
       <AppText selectable>{describeEntryChange(change, temperatureUnit)}</AppText>

@@ -58,7 +58,7 @@ function NapSheet({ before, initial, ...sheetProps }: RowSheetProps<Nap>) {
 
 export function NapsCard({ row, record, isEditable }: RecordCardProps) {
   const { timezone } = useWorkspace().facility;
-  const getStaffName = useStaffNames();
+  const getStaffName = useStaffNames(record.naps.map((nap) => nap.by));
   const { createNap } = useRowFactory();
   const [edit, setEdit] = useState<RowEdit<Nap> | null>(null);
   return (

@@ -59,7 +59,7 @@ function ToiletSheet({ before, initial, ...sheetProps }: RowSheetProps<Toilet>) 
 }
 
 export function ToiletsCard({ row, record, isEditable }: RecordCardProps) {
-  const getStaffName = useStaffNames();
+  const getStaffName = useStaffNames(record.toilets.map((toilet) => toilet.by));
   const { createToilet } = useRowFactory();
   const [edit, setEdit] = useState<RowEdit<Toilet> | null>(null);
   return (

@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
 import type { Notice } from "../../domain/notices/notice";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import type { LoadState } from "../../stores/loadState";
+import { List } from "../ui/List";
 import { Loaded } from "../ui/Loaded";
 import { NoticeCard, SELECTION_RING_WIDTH } from "./NoticeCard";
 
@@ -19,7 +19,7 @@ interface NoticeListProps {
 export function NoticeList({ notices, selectedId, nextPageState, onPress, onEndReached }: NoticeListProps) {
   const handlePress = useStableCallback(onPress);
   return (
-    <FlashList
+    <List
       data={notices}
       renderItem={({ item }) => (
         <NoticeCard notice={item} isSelected={item.id === selectedId} onPress={handlePress} />

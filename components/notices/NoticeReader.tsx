@@ -26,7 +26,7 @@ export interface NoticeLinks {
 
 export function NoticeReader({ notice, links }: { notice: Notice; links: NoticeLinks }) {
   const isAdmin = useWorkspace().user.role === "admin";
-  const authorName = useStaffNames()(notice.createdBy);
+  const authorName = useStaffNames([notice.createdBy])(notice.createdBy);
   const { id, body, attachments, followsNoticeId } = notice;
   return (
     <ScrollContent>

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +8,7 @@ import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Row } from "../ui/Stack";
+import { List } from "../ui/List";
 import type { ReadStatusRow } from "./readStatusRows";
 import { RecipientRow } from "./RecipientRow";
 import { UnreachedChildCard } from "./UnreachedChildCard";
@@ -51,7 +51,7 @@ export function ReadStatusList({ rows, header, onExpand }: ReadStatusListProps) 
   }
 
   return (
-    <FlashList
+    <List
       data={rows}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       keyExtractor={({ key }) => key}

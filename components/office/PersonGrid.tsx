@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
@@ -10,6 +9,7 @@ import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { Badge } from "../ui/Badge";
 import { Icon } from "../ui/Icon";
+import { List } from "../ui/List";
 import { Column, Row } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
 
@@ -81,7 +81,7 @@ export function PersonGrid<TPerson extends { id: string }>({
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
   return (
-    <FlashList
+    <List
       key={columnCount}
       data={people}
       numColumns={columnCount}

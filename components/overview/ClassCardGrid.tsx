@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import BookOpen from "lucide-react-native/icons/book-open";
 import { StyleSheet, useWindowDimensions } from "react-native";
@@ -6,6 +5,7 @@ import { SPACING } from "../../constants/theme";
 import type { CountCategory } from "../../domain/attendance/attendanceCounts";
 import type { ClassOverview } from "../../domain/overview/classOverview";
 import { Badge } from "../ui/Badge";
+import { List } from "../ui/List";
 import { Row } from "../ui/Stack";
 import { CARD_MARGIN, ClassCard } from "./ClassCard";
 import { describeUnsentEntries } from "./listClassNotes";
@@ -40,7 +40,7 @@ interface ClassCardGridProps {
 export function ClassCardGrid({ overviews, namedCategory, onOpenClass }: ClassCardGridProps) {
   const { width, fontScale } = useWindowDimensions();
   return (
-    <FlashList
+    <List
       data={overviews}
       numColumns={Math.max(1, Math.floor(width / (MIN_CARD_WIDTH * fontScale)))}
       keyExtractor={({ classRoom }) => classRoom.id}

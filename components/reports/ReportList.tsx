@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { LAYOUT, SPACING } from "../../constants/theme";
+import { List } from "../ui/List";
 
 interface ReportListProps<TItem> {
   items: readonly TItem[];
@@ -18,7 +18,7 @@ export function ReportListCell({ children }: { children: ReactElement }) {
 /** A column of cards at a readable width. */
 export function ReportList<TItem>({ items, getKey, renderCard, header }: ReportListProps<TItem>) {
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => <ReportListCell>{renderCard(item)}</ReportListCell>}

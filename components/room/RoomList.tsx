@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -6,6 +5,7 @@ import { SPACING } from "../../constants/theme";
 import type { EntryRow } from "../../domain/book/entryRows";
 import type { LoadState } from "../../stores/loadState";
 import { EmptyState } from "../ui/EmptyState";
+import { List } from "../ui/List";
 import { Loaded } from "../ui/Loaded";
 
 const MIN_COLUMN_WIDTH = 370;
@@ -37,7 +37,7 @@ export function RoomList<TRow extends EntryRow>({
   return (
     <Loaded state={state} empty={empty}>
       {(rows) => (
-        <FlashList
+        <List
           data={rows}
           numColumns={columnCount}
           renderItem={({ item }) => <View style={[styles.cell, styles.stretched]}>{children(item)}</View>}

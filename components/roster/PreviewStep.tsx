@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +8,7 @@ import type { ImportReview, RosterImport } from "../../hooks/roster/useRosterImp
 import { useIsTablet } from "../../hooks/useIsTablet";
 import { EmptyState } from "../ui/EmptyState";
 import { HeaderPills } from "../ui/HeaderPills";
+import { List } from "../ui/List";
 import { Screen } from "../ui/Screen";
 import { ScrollContent } from "../ui/ScrollContent";
 import { Column } from "../ui/Stack";
@@ -59,7 +59,7 @@ export function PreviewStep({ rosterImport, review }: { rosterImport: RosterImpo
           </View>
         )}
         <Column fills>
-          <FlashList
+          <List
             key={status}
             data={listRows(preview, status)}
             keyExtractor={({ location }) => location}

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { LAYOUT, SPACING } from "../../constants/theme";
 import { formatCount } from "../../domain/text";
 import type { ImportReview, RosterImport } from "../../hooks/roster/useRosterImport";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
+import { List } from "../ui/List";
 import { Screen } from "../ui/Screen";
 import { ImportFooter } from "./ImportFooter";
 import { QuestionCard } from "./QuestionCard";
@@ -63,7 +63,7 @@ export function QuestionsStep({
         />
       }
     >
-      <FlashList
+      <List
         key={questions[0]?.id}
         data={questions}
         extraData={answers}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
@@ -6,10 +5,10 @@ import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { listAllowedContacts } from "../../domain/safety/contacts";
 import type { ListedChild } from "../../domain/safety/rollCall";
 import type { RollCallRoster } from "../../hooks/safety/useRollCallRoster";
-import { useDeferredRemovals } from "../../hooks/useDeferredRemovals";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { Card } from "../ui/Card";
+import { List } from "../ui/List";
 import { ListRow } from "../ui/ListRow";
 import { ContactRow } from "./ContactRow";
 
@@ -28,7 +27,6 @@ export function MissingChildList({
   onOpenSafetyCard,
 }: MissingChildListProps) {
   const { classes } = useWorkspace();
-  const shownChildren = useDeferredRemovals(missingChildren);
 
   function renderItem({ item: { childId, name, classId, presence } }: { item: ListedChild }) {
     const child = roster.children.find((rosterChild) => rosterChild.childId === childId)?.child;
@@ -60,8 +58,8 @@ export function MissingChildList({
   }
 
   return (
-    <FlashList
-      data={shownChildren}
+    <List
+      data={missingChildren}
       renderItem={renderItem}
       keyExtractor={(child) => child.childId}
       ListHeaderComponent={header}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Users from "lucide-react-native/icons/users";
 import { useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
@@ -8,10 +7,10 @@ import { listAllowedContacts } from "../../domain/safety/contacts";
 import { buildRollCallSections, type RollCallSection } from "../../domain/safety/rollCallSections";
 import type { RollCallEntry } from "../../domain/safety/rollCallRoster";
 import type { RollCallController } from "../../hooks/safety/useRollCall";
-import { useDeferredRemovals } from "../../hooks/useDeferredRemovals";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
+import { List } from "../ui/List";
 import { Column } from "../ui/Stack";
 import { RollCallTile } from "./RollCallTile";
 
@@ -41,7 +40,6 @@ export function RollCallGrid({
       awayCount: awaySection.entries.length,
     };
   }, [entries, classes, roster.unlistedClassIds, showsAway]);
-  const shownItems = useDeferredRemovals(items);
 
   function renderItem({ item }: { item: GridItem }) {
     if (isSection(item))
@@ -64,8 +62,8 @@ export function RollCallGrid({
   }
 
   return (
-    <FlashList
-      data={shownItems}
+    <List
+      data={items}
       numColumns={columnCount}
       renderItem={renderItem}
       keyExtractor={(item) => (isSection(item) ? `section/${item.id}` : item.childId)}

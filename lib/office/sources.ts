@@ -17,6 +17,13 @@ export function getStaffSource() {
   return defineSource(staffUserSchema, { collection: "staff" });
 }
 
+export function getClassStaffSource(classId: string) {
+  return defineSource(staffUserSchema, {
+    collection: "staff",
+    filters: [["classIds", "array-contains", classId]],
+  });
+}
+
 export function getClassesSource() {
   return defineSource(classRoomSchema, { collection: "classes", orderBy: ["sortOrder", "asc"] });
 }

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useMemo, useState } from "react";
 import { listGroups, type Group } from "../../../domain/groupItems";
@@ -11,6 +10,7 @@ import { useGridLayout } from "../../../hooks/reports/useGridLayout";
 import { useStableCallback } from "../../../hooks/useStableCallback";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
+import { List } from "../../ui/List";
 import { ChildLine } from "./ChildLine";
 import { GridHeading } from "./GridHeading";
 import { MarkLegend } from "./MarkLegend";
@@ -71,7 +71,7 @@ export function RegisterGrid({ rows, range, onOpenChild }: RegisterGridProps) {
   return (
     <>
       <GridHeading layout={layout} paging={paging} />
-      <FlashList
+      <List
         key={String(showsOnlyMissing)}
         data={items}
         keyExtractor={(item) => (Array.isArray(item) ? item[0].classId : `${item.classId}/${item.childId}`)}
