@@ -8,6 +8,9 @@ import { registerRowSchema } from "./register";
 import { reportFilterSchema } from "./reportFilter";
 import { sleepLogRowSchema } from "./sleepLogRow";
 
+/** Covers a cold start, reading a report at the size limit and downloading it on poor Wi-Fi. */
+export const REPORT_TIMEOUT_MS = 120_000;
+
 export interface Report<TRow> {
   rows: TRow[];
   /** Ids of documents that failed their schema and are left out of `rows`. */

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useSession } from "../../contexts/SessionContext";
-import { readRegisterOperation, type Report } from "../../domain/reports/operations";
+import { readRegisterOperation, REPORT_TIMEOUT_MS, type Report } from "../../domain/reports/operations";
 import type { RegisterRow } from "../../domain/reports/register";
 import { countRecordedDays } from "../../domain/reports/registerTotals";
 import type { ReportFilter } from "../../domain/reports/reportFilter";
@@ -16,7 +16,7 @@ export function useRegisterExport(filter: ReportFilter, shownRegister: Report<Re
 
   async function getRegister(): Promise<Report<RegisterRow>> {
     return includesDays
-      ? callOperation(client, readRegisterOperation, { ...filter, includesDays })
+      ? callOperation(client, readRegisterOperation, { ...filter, includesDays }, REPORT_TIMEOUT_MS)
       : shownRegister;
   }
 

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { useServices } from "../../contexts/ServicesContext";
 import { useSession } from "../../contexts/SessionContext";
 import type { Operation } from "../../domain/operation";
-import type { Report } from "../../domain/reports/operations";
+import { REPORT_TIMEOUT_MS, type Report } from "../../domain/reports/operations";
 import type { Schema } from "../../domain/schemas";
 import { callOperation } from "../../lib/firebase/callOperation";
 import { describeError } from "../../lib/firebase/errors";
@@ -39,7 +39,7 @@ export function useReport<TInput extends v.GenericSchema, TRow>(
 
   const fetchState = useStableCallback(async (): Promise<LoadState<TRow[]>> => {
     try {
-      const { rows, malformedIds } = await callOperation(client, operation, input);
+      const { rows, malformedIds } = await callOperation(client, operation, input, REPORT_TIMEOUT_MS);
       return { status: "ready", data: rows, isLive: false, syncedAt: clock.getNow(), malformedIds };
     } catch (error) {
       return { status: "failed", reason: "error", message: describeError(error), retry };

@@ -3,6 +3,7 @@ import {
   readNotebookOperation,
   readRegisterOperation,
   readSleepLogOperation,
+  REPORT_TIMEOUT_MS,
 } from "../../../domain/reports/operations";
 import { createEndpoint, defineHandler } from "../endpoint";
 import { readDrillLog } from "./readDrillLog";
@@ -19,5 +20,11 @@ export function createReportFunctions() {
     defineHandler(readDrillLogOperation, "admin", readDrillLog),
   ];
   // A report at the size limit holds all of its documents in memory, so an instance serves few at once.
-  return { reports: createEndpoint(handlers, { memory: "1GiB", concurrency: 2 }) };
+  return {
+    reports: createEndpoint(handlers, {
+      memory: "1GiB",
+      concurrency: 2,
+      timeoutSeconds: REPORT_TIMEOUT_MS / 1000,
+    }),
+  };
 }
