@@ -2,6 +2,7 @@ import type { AttendanceRow } from "../../domain/attendance/attendanceRows";
 import { describeAttendanceAction } from "../../domain/attendance/describeAttendanceAction";
 import { useAttendanceActions } from "../../hooks/attendance/useAttendanceActions";
 import { useStaffNames } from "../../hooks/useStaffNames";
+import { RetryButton } from "../sync/RetryButton";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -9,7 +10,7 @@ import { Row } from "../ui/Stack";
 
 /** A child's changes that need a decision: the user's refused ones, and those that a colleague left on this device. */
 export function SyncProblemCards({ row }: { row: AttendanceRow }) {
-  const { applyAsCorrection, adoptWaitingActions, discardAction, retryAction } = useAttendanceActions();
+  const { applyAsCorrection, adoptWaitingActions, discardAction } = useAttendanceActions();
   const getStaffName = useStaffNames(row.waitingItems.map(({ action }) => action.authorId));
   const [firstWaitingItem] = row.waitingItems;
   return (
@@ -23,7 +24,7 @@ export function SyncProblemCards({ row }: { row: AttendanceRow }) {
                 {sync.refusal.type === "conflict" ? (
                   <Button label="Use mine" onPress={() => applyAsCorrection(row, action)} />
                 ) : (
-                  <Button label="Retry" onPress={() => retryAction(action.id)} />
+                  <RetryButton action={action} refusal={sync.refusal} />
                 )}
                 <Button label="Discard mine" variant="text" onPress={() => discardAction(action.id)} />
               </Row>

@@ -69,7 +69,6 @@ function createAttendanceActions(queue: ActionQueue, createStamp: () => ActionSt
     recordIntent,
     undoLatestStamp,
     discardAction: queue.discardAction,
-    retryAction: queue.retryAction,
     stampArrival: (row: AttendanceRow) => recordStamp(row, buildArrivalIntent(row.ownDay)),
     stampDeparture: (row: AttendanceRow, collectedBy: string | null) =>
       recordStamp(row, buildDepartureIntent(row.ownDay, collectedBy)),
@@ -90,6 +89,7 @@ function createAttendanceActions(queue: ActionQueue, createStamp: () => ActionSt
         const stamp = { ...createStamp(), id: action.id };
         const outcome = recordIntent(day, buildCorrectionIntent(day, action), stamp);
         if (outcome.status === "accepted") day = outcome.value;
+        if (outcome.status === "refused") presentToast({ message: outcome.refusal.message, tone: "danger" });
       }
     },
   };
