@@ -16,6 +16,8 @@ interface CheckboxChipsProps<TValue> {
 }
 
 export function CheckboxChips<TValue>({ label, options, values, onChange }: CheckboxChipsProps<TValue>) {
+  const isWeek = options === WEEKDAY_OPTIONS;
+
   function toggleValue(toggledValue: TValue) {
     const isChecked = (value: TValue) =>
       value === toggledValue ? !values.includes(value) : values.includes(value);
@@ -23,7 +25,7 @@ export function CheckboxChips<TValue>({ label, options, values, onChange }: Chec
   }
 
   return (
-    <Row role="group" aria-label={label} wraps style={styles.group}>
+    <Row role="group" aria-label={label} wraps style={isWeek && styles.week}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -31,7 +33,7 @@ export function CheckboxChips<TValue>({ label, options, values, onChange }: Chec
           label={option.label}
           isSelected={values.includes(option.value)}
           onPress={() => toggleValue(option.value)}
-          style={styles.chip}
+          style={isWeek && styles.weekday}
         />
       ))}
     </Row>
@@ -39,4 +41,4 @@ export function CheckboxChips<TValue>({ label, options, values, onChange }: Chec
 }
 
 // Seven 44 px weekday chips fit one row of a card on a 390 px phone.
-const styles = StyleSheet.create({ group: { gap: 3 }, chip: { paddingHorizontal: 8 } });
+const styles = StyleSheet.create({ week: { gap: 3 }, weekday: { paddingHorizontal: 8 } });

@@ -3,9 +3,9 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { formatDateRange, getRangeUnit, shiftRange, type DateRange } from "../../domain/reports/dateRange";
 import { useToday } from "../../hooks/useNow";
+import { FilterButton } from "../ui/FilterButton";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Stack";
-import { FilterButton } from "./FilterButton";
 import { RangeSheet } from "./RangeSheet";
 
 /** Steps through ranges of one length, up to the one that holds today. It belongs inside a header. */

@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 import type { ReportFilterControl } from "../../hooks/reports/useReportFilter";
 import type { ReportHeading } from "../../hooks/reports/useReportHeading";
 import { useIsTablet } from "../../hooks/useIsTablet";
+import { FilterButton } from "../ui/FilterButton";
 import { Screen } from "../ui/Screen";
 import { Row } from "../ui/Stack";
-import { FilterButton } from "./FilterButton";
 import { RangeBar } from "./RangeBar";
 import { ScopeSheet, type ScopeChoice } from "./ScopeSheet";
 

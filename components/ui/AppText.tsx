@@ -19,4 +19,5 @@ export function AppText({ variant = "body", color = "text", tone, style, ...text
   );
 }
 
-const styles = StyleSheet.create({ ...TYPOGRAPHY, base: { flexShrink: 1 } });
+// A right-to-left name would otherwise align right, away from its avatar and the lines around it.
+const styles = StyleSheet.create({ ...TYPOGRAPHY, base: { flexShrink: 1, minWidth: 0, textAlign: "left" } });

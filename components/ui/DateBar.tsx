@@ -1,15 +1,12 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { LAYOUT } from "../../constants/theme";
 import type { LocalDate } from "../../domain/schemas";
 import { addDays, formatDate } from "../../domain/time/zonedTime";
-import { AppText } from "./AppText";
 import { DateSheet } from "./DateSheet";
+import { FilterButton } from "./FilterButton";
 import { IconButton } from "./IconButton";
 import { Row } from "./Stack";
-import { Touchable } from "./Touchable";
 
 interface DateBarProps {
   date: LocalDate;
@@ -29,11 +26,7 @@ export function DateBar({ date, today, onChange }: DateBarProps) {
         label="Previous day"
         onPress={() => onChange(addDays(date, -1))}
       />
-      <Touchable aria-label={`${text}, choose a day`} onPress={() => setIsChoosing(true)} style={styles.date}>
-        <AppText variant="strong" color="onSolid">
-          {text}
-        </AppText>
-      </Touchable>
+      <FilterButton text={text} purpose="choose a day" onPress={() => setIsChoosing(true)} />
       <IconButton
         variant="header"
         icon={ChevronRight}
@@ -47,14 +40,3 @@ export function DateBar({ date, today, onChange }: DateBarProps) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  date: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 156,
-    minHeight: LAYOUT.touchTarget,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-});

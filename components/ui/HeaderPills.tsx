@@ -1,5 +1,5 @@
 import { useWindowDimensions } from "react-native";
-import { LAYOUT, RADIUS } from "../../constants/theme";
+import { LAYOUT, RADIUS, SPACING } from "../../constants/theme";
 import { createThemedStyles } from "../../hooks/useActiveTheme";
 import { AppText } from "./AppText";
 import type { Option } from "./RadioGroup";
@@ -41,7 +41,12 @@ export function HeaderPills<TValue>({ label, options, value, onChange }: HeaderP
                 {option.count}
               </AppText>
             )}
-            <AppText variant={hasCount ? "badge" : "strong"} color={color} style={styles.label}>
+            <AppText
+              variant={hasCount ? "badge" : "strong"}
+              color={color}
+              numberOfLines={hasCount ? undefined : 2}
+              style={styles.label}
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -61,7 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.input,
     backgroundColor: colors.headerPill,
   },
-  centered: { justifyContent: "center" },
+  centered: { justifyContent: "center", paddingHorizontal: SPACING.small },
   selected: { backgroundColor: colors.headerHighlight },
   label: { textAlign: "center", fontWeight: "600" },
 }));

@@ -86,7 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "space-between",
     gap: SPACING.small,
     minWidth: 104,
-    minHeight: LAYOUT.touchTarget,
+    minHeight: LAYOUT.controlHeight,
     paddingHorizontal: SPACING.medium,
     borderWidth: 2,
     borderColor: colors.transparent,

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { getKeyboardProps } from "./getKeyboardProps";
 
 interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -9,6 +10,7 @@ export function Touchable({ style, disabled, role = "button", ...pressableProps 
   return (
     <Pressable
       {...pressableProps}
+      {...getKeyboardProps(role)}
       role={role}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}

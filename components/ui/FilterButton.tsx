@@ -1,9 +1,9 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { LAYOUT, RADIUS, SPACING } from "../../constants/theme";
 import { createThemedStyles } from "../../hooks/useActiveTheme";
-import { AppText } from "../ui/AppText";
-import { Icon } from "../ui/Icon";
-import { Touchable } from "../ui/Touchable";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
 
 interface FilterButtonProps {
   /** The current value. */
@@ -13,6 +13,7 @@ interface FilterButtonProps {
   onPress(): void;
 }
 
+/** Shows a filter's value inside a header, and opens the sheet that changes it. */
 export function FilterButton({ text, purpose, onPress }: FilterButtonProps) {
   const styles = useStyles();
   return (
