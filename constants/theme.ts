@@ -106,6 +106,7 @@ export const LAYOUT = {
   tabletMinWidth: 768,
   readableWidth: 680,
   listPaneWidth: 380,
+  railWidth: 92,
 };
 
 export const TYPOGRAPHY = {

@@ -1,15 +1,13 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { ScrollView, View } from "react-native";
 import { TabButton } from "../../components/ui/TabButton";
-import { SPACING } from "../../constants/theme";
+import { LAYOUT, SPACING } from "../../constants/theme";
 import { useUnseenPostCount } from "../../hooks/board/useUnseenPostCount";
 import { useUnreadParentEntryCount } from "../../hooks/book/useUnreadParentEntryCount";
 import { useUnreadNoticeCount } from "../../hooks/notices/useUnreadNoticeCount";
 import { createThemedStyles } from "../../hooks/useActiveTheme";
 import type { TabParamList } from "./routeTypes";
 import { TAB_ROUTES } from "./tabRoutes";
-
-const RAIL_WIDTH = 92;
 
 export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps & { isRail: boolean }) {
   const styles = useStyles();
@@ -43,7 +41,7 @@ export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps 
       </View>
     );
   return (
-    <View style={[styles.rail, { width: RAIL_WIDTH + insets.left }]}>
+    <View style={[styles.rail, { width: LAYOUT.railWidth + insets.left }]}>
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <ScrollView
         showsVerticalScrollIndicator={false}

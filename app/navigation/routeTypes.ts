@@ -9,7 +9,7 @@ type ReportParams = { from?: LocalDate; to?: LocalDate; classId?: string; childI
 export type TabParamList = {
   Today: { date?: LocalDate } | undefined;
   Book: { date?: LocalDate; childId?: string } | undefined;
-  Notices: undefined;
+  Notices: { noticeId?: string } | undefined;
   Board: { postId?: string } | undefined;
   Office: undefined;
   Settings: undefined;

@@ -1,6 +1,5 @@
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
 import { View } from "react-native";
 import { NoticeList } from "../../components/notices/NoticeList";
 import { NoticeReader } from "../../components/notices/NoticeReader";
@@ -19,25 +18,25 @@ import { useIsTablet } from "../../hooks/useIsTablet";
 import type { TabScreenProps } from "../navigation/routeTypes";
 import { useNoticeLinks } from "./useNoticeLinks";
 
-export function NoticesScreen({ navigation }: TabScreenProps<"Notices">) {
+export function NoticesScreen({ navigation, route }: TabScreenProps<"Notices">) {
   const styles = useStyles();
   const { user, facility } = useWorkspace();
   const isAdmin = user.role === "admin";
   const isTablet = useIsTablet();
   const links = useNoticeLinks();
   const { state, nextPageState, loadMore } = useNotices();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
   useNoticesSeenMark();
 
   function openNotice({ id: noticeId, status, createdBy }: Notice): void {
     if (status === "draft" && createdBy === user.id) navigation.navigate("NoticeCompose", { noticeId });
-    else if (isTablet) setSelectedId(noticeId);
+    else if (isTablet) navigation.setParams({ noticeId });
     else navigation.navigate("NoticeDetail", { noticeId });
   }
 
   function renderNotices(notices: Notice[]) {
     const selected =
-      notices.find(({ id }) => id === selectedId) ?? notices.find(({ status }) => status === "sent");
+      notices.find(({ id }) => id === route.params?.noticeId) ??
+      notices.find(({ status }) => status === "sent");
     const list = (
       <NoticeList
         notices={notices}

@@ -2,11 +2,14 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { useState } from "react";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { AttendanceRow } from "../../domain/attendance/attendanceRows";
+import { useIsTablet } from "../../hooks/useIsTablet";
 import { FollowUpCard } from "../safety/FollowUpCard";
+import { CareCards, ContactCards } from "../safety/SafetyCard";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { CardColumns } from "../ui/CardColumns";
+import { ScrollContent } from "../ui/ScrollContent";
 import { HistoryCard } from "./HistoryCard";
 import { buildAbsenceForm, buildCallForm, buildPickupNoteForm, buildTimeForm } from "./intentForms";
 import { IntentSheet, type IntentForm } from "./IntentSheet";
@@ -14,12 +17,14 @@ import { StatusCard } from "./StatusCard";
 import { SyncProblemCards } from "./SyncProblemCards";
 import { TimesCard } from "./TimesCard";
 
+/** A tablet shows the child's safety card beside their day. */
 export function AttendanceDetail({ row }: { row: AttendanceRow }) {
   const { timezone } = useWorkspace().facility;
+  const isTablet = useIsTablet();
   const [form, setForm] = useState<IntentForm | null>(null);
   const day = row.ownDay;
   const noteVerb = day.pickupNote ? "Edit" : "Add";
-  const statusCards = (
+  const dayCards = (
     <>
       <SyncProblemCards row={row} />
       <StatusCard row={row} onMarkAbsent={() => setForm(buildAbsenceForm(day))} />
@@ -35,10 +40,6 @@ export function AttendanceDetail({ row }: { row: AttendanceRow }) {
         timezone={timezone}
         onEdit={(visitIndex, event) => setForm(buildTimeForm(day, visitIndex, event, timezone))}
       />
-    </>
-  );
-  const recordCards = (
-    <>
       <Card
         title="Pick-up note"
         icon={UserRound}
@@ -56,9 +57,19 @@ export function AttendanceDetail({ row }: { row: AttendanceRow }) {
       <HistoryCard day={day} timezone={timezone} />
     </>
   );
+  const safetyCards = isTablet && row.child && (
+    <>
+      <CareCards child={row.child} />
+      <ContactCards child={row.child} />
+    </>
+  );
   return (
     <>
-      <CardColumns first={statusCards} second={recordCards} />
+      {safetyCards ? (
+        <CardColumns first={dayCards} second={safetyCards} />
+      ) : (
+        <ScrollContent>{dayCards}</ScrollContent>
+      )}
       {form && <IntentSheet day={day} form={form} onClose={() => setForm(null)} />}
     </>
   );

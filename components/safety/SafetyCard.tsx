@@ -15,18 +15,23 @@ import { ListRow } from "../ui/ListRow";
 import { ContactRow } from "./ContactRow";
 import { DoNotReleaseWarning } from "./DoNotReleaseWarning";
 
-function CareCards({ child }: { child: Child }) {
+function IdentityCard({ child }: { child: Child }) {
   const classRoom = useWorkspace().classes.find(({ id }) => id === child.classId);
   const details = [classRoom?.name, child.birthDate && `Born ${formatDate(child.birthDate, "d LLLL yyyy")}`];
   return (
+    <Card>
+      <ListRow
+        title={child.name}
+        subtitle={details.filter(Boolean).join(" · ")}
+        leading={<Avatar name={child.name} photoPath={child.photoPath} size={64} />}
+      />
+    </Card>
+  );
+}
+
+export function CareCards({ child }: { child: Child }) {
+  return (
     <>
-      <Card>
-        <ListRow
-          title={child.name}
-          subtitle={details.filter(Boolean).join(" · ")}
-          leading={<Avatar name={child.name} photoPath={child.photoPath} size={64} />}
-        />
-      </Card>
       <DoNotReleaseWarning child={child} />
       <Card title="Allergies" icon={TriangleAlert} tone={child.allergies ? "danger" : undefined}>
         {child.allergies ? (
@@ -46,7 +51,7 @@ function CareCards({ child }: { child: Child }) {
   );
 }
 
-function ContactCards({ child }: { child: Child }) {
+export function ContactCards({ child }: { child: Child }) {
   const { contacts, allowedContacts, guardianNotice } = useContacts(child);
   const guardians = contacts.filter((contact) => contact.isGuardian);
   const collectors = allowedContacts.filter((contact) => !contact.isGuardian);
@@ -74,5 +79,15 @@ function ContactCards({ child }: { child: Child }) {
 }
 
 export function SafetyCard({ child }: { child: Child }) {
-  return <CardColumns first={<CareCards child={child} />} second={<ContactCards child={child} />} />;
+  return (
+    <CardColumns
+      first={
+        <>
+          <IdentityCard child={child} />
+          <CareCards child={child} />
+        </>
+      }
+      second={<ContactCards child={child} />}
+    />
+  );
 }
