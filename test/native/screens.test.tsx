@@ -107,6 +107,11 @@ describe("Today", () => {
     expect(screen.getByText("Departure must be after arrival.")).toBeOnTheScreen();
   });
 
+  test("the date button does not grow beside a tablet's title", async () => {
+    await renderApp({ windowSize: TABLET });
+    expect(screen.getByRole("button", { name: /choose a day$/ })).not.toHaveStyle({ flexGrow: 1 });
+  });
+
   test("losing the network shows the offline banner", async () => {
     const { session } = await renderApp();
     act(() => session.connection.setState({ hasNetwork: false }));
