@@ -1,20 +1,18 @@
+import { useMemo } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { AttendanceRow } from "../../domain/attendance/attendanceRows";
 import { formatTime } from "../../domain/time/timeText";
-import { useIsTablet } from "../../hooks/useIsTablet";
 import { useNow, useToday } from "../../hooks/useNow";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { useStaffNames } from "../../hooks/useStaffNames";
 import { AppText } from "../ui/AppText";
 import { List } from "../ui/List";
-import { ChildTile, TILE_MARGIN } from "./ChildTile";
+import { ChildTile } from "./ChildTile";
 import { describeStatus } from "./describeStatus";
+import { getTileLayout, TILE_MARGIN } from "./tileLayout";
 
-const PHONE_COLUMN_COUNT = 2;
-const MIN_TABLET_COLUMN_COUNT = 4;
-const TABLET_COLUMN_WIDTH = 225;
 const UNBOOKED_HEADING = "Not booked for this day";
 
 interface ChildGridProps {
@@ -25,7 +23,7 @@ interface ChildGridProps {
 
 export function ChildGrid({ rows, onPress, onOpenDetail }: ChildGridProps) {
   const { timezone } = useWorkspace().facility;
-  const { width } = useWindowDimensions();
+  const window = useWindowDimensions();
   const now = useNow();
   const today = useToday();
   const getStaffName = useStaffNames(
@@ -33,9 +31,8 @@ export function ChildGrid({ rows, onPress, onOpenDetail }: ChildGridProps) {
   );
   const handlePress = useStableCallback(onPress);
   const handleOpenDetail = useStableCallback(onOpenDetail);
-  const columnCount = useIsTablet()
-    ? Math.max(MIN_TABLET_COLUMN_COUNT, Math.floor(width / TABLET_COLUMN_WIDTH))
-    : PHONE_COLUMN_COUNT;
+  const tileLayout = useMemo(() => getTileLayout(window), [window]);
+  const { columnCount } = tileLayout;
 
   const unbookedRows = rows.filter((row) => !row.day.booked);
   const items = [
@@ -65,6 +62,7 @@ export function ChildGrid({ rows, onPress, onOpenDetail }: ChildGridProps) {
         status={day.status}
         dueText={day.expectedIn && `Due ${formatTime(day.expectedIn)}`}
         allergies={child?.allergies ?? ""}
+        layout={tileLayout}
         isUnsynced={item.unsyncedItems.length + item.waitingItems.length > 0}
         syncNote={getSyncNote(item)}
         onPress={handlePress}

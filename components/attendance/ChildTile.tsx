@@ -1,6 +1,5 @@
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { memo } from "react";
 import { View } from "react-native";
 import { RADIUS, SPACING } from "../../constants/theme";
@@ -8,26 +7,21 @@ import type { AttendanceStatus } from "../../domain/attendance/attendanceDay";
 import { createThemedStyles, useActiveTheme } from "../../hooks/useActiveTheme";
 import { useTapLock } from "../../hooks/useTapLock";
 import { AppText } from "../ui/AppText";
-import { Avatar } from "../ui/Avatar";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
 import type { StatusDescription } from "./describeStatus";
+import { TileIdentity, type TileIdentityProps } from "./TileIdentity";
+import { TILE_INSET, TILE_MARGIN } from "./tileLayout";
 
 /** A double tap, or a tap that races a colleague's, must not read as arrive and then depart. */
 const TAP_LOCK_MS = 1_000;
 
-export const TILE_MARGIN = 5;
-
 /** Every prop is a primitive or a stable reference, so that a tap renders only the tile that changed. */
-interface ChildTileProps extends StatusDescription {
+interface ChildTileProps extends StatusDescription, TileIdentityProps {
   childId: string;
-  name: string;
-  photoPath: string | null;
   status: AttendanceStatus;
-  dueText: string | null;
-  allergies: string;
   isUnsynced: boolean;
   /** Why an unsynced change is held up, if it needs a person. */
   syncNote: string | null;
@@ -39,7 +33,6 @@ export const ChildTile = memo(function ChildTile(props: ChildTileProps) {
   const {
     childId,
     name,
-    photoPath,
     status,
     dueText,
     allergies,
@@ -80,26 +73,7 @@ export const ChildTile = memo(function ChildTile(props: ChildTileProps) {
           tone !== "neutral" && { backgroundColor: fill, borderColor: border },
         ]}
       >
-        <Row>
-          <View>
-            <Avatar name={name} photoPath={photoPath} />
-            {allergies !== "" && (
-              <View style={styles.allergyMark}>
-                <Icon glyph={TriangleAlert} size={13} color="onSolid" />
-              </View>
-            )}
-          </View>
-          <Column gap="none" fills>
-            <AppText variant="name" numberOfLines={3}>
-              {name}
-            </AppText>
-            {dueText !== null && (
-              <AppText variant="caption" color="secondaryText">
-                {dueText}
-              </AppText>
-            )}
-          </Column>
-        </Row>
+        <TileIdentity {...props} />
         <Column gap="none" style={styles.status}>
           <Row gap="tiny">
             <Icon glyph={isUnsynced ? RefreshCw : icon} size={16} tone={tone} />
@@ -132,22 +106,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "space-between",
     gap: SPACING.tiny,
     minHeight: 108,
-    padding: 11,
+    padding: TILE_INSET - 1,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.card,
     backgroundColor: colors.card,
     userSelect: "none",
   },
-  unsynced: { padding: 10, borderWidth: 2, borderStyle: "dashed", borderColor: colors.strongBorder },
-  allergyMark: {
-    position: "absolute",
-    right: -5,
-    bottom: -5,
-    padding: 4,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.danger,
+  unsynced: {
+    padding: TILE_INSET - 2,
+    borderWidth: 2,
+    borderStyle: "dashed",
+    borderColor: colors.strongBorder,
   },
-  status: { paddingRight: 18 },
+  status: { marginTop: "auto", paddingRight: 18 },
   detailButton: { position: "absolute", right: -4, bottom: -1 },
 }));
