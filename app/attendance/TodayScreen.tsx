@@ -1,18 +1,16 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
-import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { ClassScreen } from "../../components/account/ClassScreen";
+import { EmptyClass } from "../../components/account/EmptyClass";
 import { NoClassScreen } from "../../components/account/NoClassScreen";
 import { AttendanceBoard } from "../../components/attendance/AttendanceBoard";
 import { CountPills } from "../../components/attendance/CountPills";
 import { Banner } from "../../components/ui/Banner";
 import { DateBar } from "../../components/ui/DateBar";
-import { EmptyState } from "../../components/ui/EmptyState";
 import { IconButton } from "../../components/ui/IconButton";
 import { Loaded } from "../../components/ui/Loaded";
-import { MESSAGES } from "../../constants/messages";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { countAttendance, type CountCategory } from "../../domain/attendance/attendanceCounts";
 import type { ClassRoom } from "../../domain/office/classRoom";
@@ -58,16 +56,7 @@ function ClassTiles({ classRoom, date, today, filter, navigation }: ClassTilesPr
   usePreloadedContacts(rowsState.status === "ready" ? classId : null);
   return (
     <>
-      <Loaded
-        state={rowsState}
-        empty={
-          <EmptyState
-            icon={Users}
-            title={MESSAGES.noChildren}
-            message="An admin adds children in the Office."
-          />
-        }
-      >
+      <Loaded state={rowsState} empty={<EmptyClass />}>
         {(rows) => (
           <AttendanceBoard
             rows={rows}

@@ -1,5 +1,5 @@
-import Users from "lucide-react-native/icons/users";
 import { ClassScreen } from "../../components/account/ClassScreen";
+import { EmptyClass } from "../../components/account/EmptyClass";
 import { NoClassScreen } from "../../components/account/NoClassScreen";
 import { BookList } from "../../components/book/BookList";
 import { BookSplitView } from "../../components/book/BookSplitView";
@@ -7,9 +7,7 @@ import { RoomActions } from "../../components/room/RoomActions";
 import { SleepCheckBanner } from "../../components/sleep/SleepCheckBanner";
 import { Banner } from "../../components/ui/Banner";
 import { DateBar } from "../../components/ui/DateBar";
-import { EmptyState } from "../../components/ui/EmptyState";
 import { Loaded } from "../../components/ui/Loaded";
-import { MESSAGES } from "../../constants/messages";
 import { isEntryExpected, type EntryRow } from "../../domain/book/entryRows";
 import type { ClassRoom } from "../../domain/office/classRoom";
 import { hasUnreachedSource } from "../../hooks/book/useDayDocuments";
@@ -70,16 +68,7 @@ function ClassBook({ classRoom, navigation, route }: TabScreenProps<"Book"> & { 
       actions={isTablet && dateBar}
       headerContent={!isTablet && dateBar}
     >
-      <Loaded
-        state={rowsState}
-        empty={
-          <EmptyState
-            icon={Users}
-            title={MESSAGES.noChildren}
-            message="An admin adds children in the Office."
-          />
-        }
-      >
+      <Loaded state={rowsState} empty={<EmptyClass />}>
         {renderRows}
       </Loaded>
     </ClassScreen>

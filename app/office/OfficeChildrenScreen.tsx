@@ -24,7 +24,7 @@ function getEmptyText({ query, showsWithdrawn }: { query: string; showsWithdrawn
   if (query.trim())
     return { title: "No child matches", message: "Check the spelling, or change the filter." };
   if (showsWithdrawn) return { title: "Nobody has left", message: "Withdrawn children are kept here." };
-  return { title: "No children yet", message: "Tap Add, or import a spreadsheet from the Office." };
+  return { title: "No children yet", message: "Tap Add, or bring them all in from a spreadsheet." };
 }
 
 export function OfficeChildrenScreen({ navigation }: StackScreenProps<"OfficeChildren">) {
@@ -46,6 +46,17 @@ export function OfficeChildrenScreen({ navigation }: StackScreenProps<"OfficeChi
       </Screen>
     );
   }
+  const emptyState = (
+    <EmptyState icon={Baby} {...getEmptyText(list)}>
+      {!list.query.trim() && !list.showsWithdrawn && (
+        <Button
+          label="Use a spreadsheet"
+          variant="secondary"
+          onPress={() => navigation.navigate("OfficeImport")}
+        />
+      )}
+    </EmptyState>
+  );
   return (
     <Screen
       title="Children"
@@ -78,7 +89,7 @@ export function OfficeChildrenScreen({ navigation }: StackScreenProps<"OfficeChi
         )
       }
     >
-      <Loaded state={list.state} empty={<EmptyState icon={Baby} {...getEmptyText(list)} />}>
+      <Loaded state={list.state} empty={emptyState}>
         {(children) => (
           <PersonGrid
             people={children}
