@@ -1,12 +1,12 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
-import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import { useState } from "react";
 import { ClassScreen } from "../../components/account/ClassScreen";
 import { EmptyClass } from "../../components/account/EmptyClass";
 import { NoClassScreen } from "../../components/account/NoClassScreen";
 import { AttendanceBoard } from "../../components/attendance/AttendanceBoard";
 import { CountPills } from "../../components/attendance/CountPills";
+import { RollCallButton } from "../../components/safety/RollCallButton";
 import { Banner } from "../../components/ui/Banner";
 import { DateBar } from "../../components/ui/DateBar";
 import { IconButton } from "../../components/ui/IconButton";
@@ -98,12 +98,7 @@ function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & 
               onPress={() => setIsDateBarOpen(!isDateBarOpen)}
             />
           )}
-          <IconButton
-            variant="header"
-            icon={ClipboardCheck}
-            label="Roll call"
-            onPress={() => navigation.navigate("RollCall", { classId })}
-          />
+          <RollCallButton classId={classId} />
         </>
       }
       headerContent={
@@ -129,6 +124,12 @@ function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & 
 export function TodayScreen(props: TabScreenProps<"Today">) {
   const { selectedClass } = useSelectedClass();
   if (!selectedClass)
-    return <NoClassScreen title="Today" onOpenOffice={() => props.navigation.navigate("Office")} />;
+    return (
+      <NoClassScreen
+        title="Today"
+        actions={<RollCallButton />}
+        onOpenOffice={() => props.navigation.navigate("Office")}
+      />
+    );
   return <ClassToday {...props} key={selectedClass.id} classRoom={selectedClass} />;
 }

@@ -20,7 +20,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AttendanceDetail: ChildDayParams;
   SafetyCard: { childId: string };
-  RollCall: { classId: string };
+  RollCall: { classId?: string } | undefined;
   ChildDayEntry: ChildDayParams;
   RoomMeal: { classId: string };
   RoomNap: { classId: string };

@@ -19,7 +19,7 @@ export const STACK_ROUTES = [
     (chunk) => chunk.AttendanceDetailScreen,
   ),
   defineRoute("SafetyCard", "safety/:childId", (chunk) => chunk.SafetyCardScreen),
-  defineRoute("RollCall", "roll-call/:classId", (chunk) => chunk.RollCallScreen),
+  defineRoute("RollCall", "roll-call/:classId?", (chunk) => chunk.RollCallScreen),
   defineRoute("PostCompose", "board/compose", (chunk) => chunk.PostComposeScreen),
   defineRoute("ChildDayEntry", "book/:classId/:date/:childId", (chunk) => chunk.ChildDayEntryScreen),
   defineRoute("NoticeCompose", "notices/:noticeId/compose", (chunk) => chunk.NoticeComposeScreen),

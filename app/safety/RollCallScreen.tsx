@@ -8,9 +8,9 @@ import { useRollCall } from "../../hooks/safety/useRollCall";
 import type { StackScreenProps } from "../navigation/routeTypes";
 
 export function RollCallScreen({ navigation, route }: StackScreenProps<"RollCall">) {
-  const { classId } = route.params;
-  const className = useWorkspace().classes.find(({ id }) => id === classId)?.name ?? "This class";
-  const controller = useRollCall(classId);
+  const classRoom = useWorkspace().classes.find(({ id }) => id === route.params?.classId);
+  const className = classRoom?.name ?? null;
+  const controller = useRollCall(classRoom?.id ?? null);
   const { rollCall } = controller;
   const openSafetyCard = (childId: string) => navigation.navigate("SafetyCard", { childId });
 
@@ -19,7 +19,7 @@ export function RollCallScreen({ navigation, route }: StackScreenProps<"RollCall
   return (
     <Screen
       title="Roll call finished"
-      subtitle={controller.isWholeFacility ? "Whole facility" : className}
+      subtitle={controller.isWholeFacility ? "Whole facility" : classRoom?.name}
       footer={
         <>
           <DoubleTapGuard>

@@ -4,16 +4,20 @@ import { useSelectedClass } from "../../hooks/useSelectedClass";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { EmptyState } from "../ui/EmptyState";
-import { Screen } from "../ui/Screen";
+import { Screen, type ScreenProps } from "../ui/Screen";
 import { ScrollContent } from "../ui/ScrollContent";
 import { ClassList } from "./ClassList";
 
+interface NoClassScreenProps extends Pick<ScreenProps, "title" | "actions"> {
+  onOpenOffice(): void;
+}
+
 /** What a class's tab shows to a user who has not chosen a class, or has none to choose. */
-export function NoClassScreen({ title, onOpenOffice }: { title: string; onOpenOffice(): void }) {
+export function NoClassScreen({ title, actions, onOpenOffice }: NoClassScreenProps) {
   const { user, facility } = useWorkspace();
   const { availableClasses } = useSelectedClass();
   return (
-    <Screen title={title} subtitle={facility.name}>
+    <Screen title={title} subtitle={facility.name} actions={actions}>
       {availableClasses.length > 0 ? (
         <ScrollContent>
           <Card title="Choose a class">

@@ -26,7 +26,8 @@ import { RollCallVerdict } from "./RollCallVerdict";
 const RESTART_OFFER_MINUTES = 5;
 
 interface ActiveRollCallProps {
-  className: string;
+  /** Null for a user with no class. */
+  className: string | null;
   controller: RollCallController;
   onOpenSafetyCard(childId: string): void;
 }
@@ -46,7 +47,7 @@ export function ActiveRollCall({ className, controller, onOpenSafetyCard }: Acti
       <HeaderPills
         label="Roll call for"
         options={[
-          { value: false, label: className },
+          ...(className === null ? [] : [{ value: false, label: className }]),
           { value: true, label: "Whole facility" },
         ]}
         value={controller.isWholeFacility}

@@ -27,13 +27,13 @@ function DelayedFacilityListeners() {
 
 /**
  * Keeps the whole facility's attendance, children, guardians and faces on the device for an offline roll call.
- * It starts once the server has answered for the selected class, and draws nothing.
+ * It starts once the server has answered for the selected class, or at once for a user with no class. It draws nothing.
  */
 export function FacilityDayCache() {
-  const { selectedClass } = useSelectedClass();
+  const { availableClasses, selectedClass } = useSelectedClass();
   const today = useToday();
   const classState = useLiveDocuments(selectedClass && getClassAttendanceSource(selectedClass.id, today));
   const [hasTodayLoaded, setHasTodayLoaded] = useState(false);
   if (!hasTodayLoaded && classState.status === "ready" && classState.isLive) setHasTodayLoaded(true);
-  return hasTodayLoaded ? <DelayedFacilityListeners /> : null;
+  return hasTodayLoaded || availableClasses.length === 0 ? <DelayedFacilityListeners /> : null;
 }

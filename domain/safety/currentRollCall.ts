@@ -25,7 +25,7 @@ export function buildLatestRollCall(
 }
 
 /** Whether a roll call screen that was opened for `classId` at `openedAt` shows `rollCall` instead of a fresh list. */
-export function isRollCallCurrent(rollCall: RollCall, classId: string, openedAt: Date): boolean {
+export function isRollCallCurrent(rollCall: RollCall, classId: string | null, openedAt: Date): boolean {
   if (rollCall.classId !== null && rollCall.classId !== classId) return false;
   if (rollCall.finishedAt) return rollCall.finishedAt >= openedAt;
   const activityTimes = [rollCall.startedAt, ...rollCall.children.map((child) => child.seenAt)];

@@ -22,7 +22,7 @@ import { useActionStamp, useQueueItems } from "../useQueue";
 import { useRollCallRoster } from "./useRollCallRoster";
 
 /** The user's roll call and its list. The record starts with the first mark, so that a look leaves nothing in the log. */
-export function useRollCall(classId: string) {
+export function useRollCall(classId: string | null) {
   const { clock } = useServices();
   const { queue, client } = useSession();
   const createStamp = useActionStamp();
@@ -35,7 +35,7 @@ export function useRollCall(classId: string) {
   const latest = useMemo(() => buildLatestRollCall(stored, items), [stored, items]);
   const rollCall =
     latest && latest.id !== dismissedId && isRollCallCurrent(latest, classId, openedAt) ? latest : null;
-  const isWholeFacility = rollCall ? rollCall.classId === null : startsWholeFacility;
+  const isWholeFacility = rollCall ? rollCall.classId === null : startsWholeFacility || classId === null;
   const classRoster = useRollCallRoster(classId, false);
   const facilityRoster = useRollCallRoster(classId, true);
   const roster = isWholeFacility ? facilityRoster : classRoster;

@@ -13,7 +13,7 @@ import { useListFreshness } from "./useListFreshness";
 /** Every document that either source holds, from the newer one where both do. A roll call never waits for both. */
 function useMergedDocuments<TDocument extends StoredDocument>(
   facilitySource: DataSource<TDocument>,
-  classSource: DataSource<TDocument>,
+  classSource: DataSource<TDocument> | null,
 ) {
   const facilityState = useLiveDocuments(facilitySource);
   const classState = useLiveDocuments(classSource);
@@ -28,12 +28,22 @@ function useMergedDocuments<TDocument extends StoredDocument>(
 }
 
 /** Today's children of `classId`, or of the whole facility, from whatever the device holds. */
-export function useRollCallRoster(classId: string, isWholeFacility: boolean) {
+export function useRollCallRoster(classId: string | null, isWholeFacility: boolean) {
   const { facility, classes } = useWorkspace();
   const date = useToday();
-  const children = useMergedDocuments(getActiveChildrenSource(), getClassChildrenSource(classId));
-  const days = useMergedDocuments(getFacilityAttendanceSource(date), getClassAttendanceSource(classId, date));
-  const guardians = useMergedDocuments(getFacilityContactsSource(), getClassContactsSource(classId));
+  const hasClass = classId !== null;
+  const children = useMergedDocuments(
+    getActiveChildrenSource(),
+    hasClass ? getClassChildrenSource(classId) : null,
+  );
+  const days = useMergedDocuments(
+    getFacilityAttendanceSource(date),
+    hasClass ? getClassAttendanceSource(classId, date) : null,
+  );
+  const guardians = useMergedDocuments(
+    getFacilityContactsSource(),
+    hasClass ? getClassContactsSource(classId) : null,
+  );
   const ownItems = useQueueItems("attendance");
   const colleagueItems = useQueueItems("attendance", "colleagueItems");
 
@@ -43,7 +53,7 @@ export function useRollCallRoster(classId: string, isWholeFacility: boolean) {
     usesFacilityDays ? days.facilityState : days.classState,
   );
   const classIds = useMemo(
-    () => (isWholeFacility ? classes.map(({ id }) => id) : [classId]),
+    () => (isWholeFacility || classId === null ? classes.map(({ id }) => id) : [classId]),
     [isWholeFacility, classes, classId],
   );
   const rosterChildren = useMemo(
@@ -68,7 +78,7 @@ export function useRollCallRoster(classId: string, isWholeFacility: boolean) {
     children: rosterChildren,
     guardians: guardians.documents,
     /** Ready as soon as the device has any roster. */
-    loadState: hasFacilityRoster ? children.facilityState : children.classState,
+    loadState: hasFacilityRoster || !hasClass ? children.facilityState : children.classState,
     unlistedClassIds: hasFacilityRoster ? [] : classIds.filter((id) => id !== classId || !hasClassRoster),
     listSyncedAt,
     isLive,
