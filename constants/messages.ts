@@ -5,7 +5,7 @@ export const MESSAGES = {
   offline: "Offline — changes will sync",
   noConnection: "No connection. Check the Wi-Fi and try again.",
   sendNeedsConnection: "Sending needs a connection.",
-  permissionDenied: "You do not have access to this. Ask your facility's admin.",
+  permissionDenied: "You do not have access to this. Ask your facility’s admin.",
   unexpectedError: "Something went wrong. Try again.",
   noChildren: "No children registered for this class",
   mediaNotSetUp: "Photos and files are not set up for this facility.",

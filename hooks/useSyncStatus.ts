@@ -21,13 +21,13 @@ export function useSyncStatus() {
 
   function getStorageProblem(): StorageProblem | null {
     if (hasUnstoredActions)
-      return { message: "This device's storage is full. Keep Plumlet open until your changes have synced." };
+      return { message: "This device’s storage is full. Keep Plumlet open until your changes have synced." };
     if (unreadableCount > 0) {
-      const message = `${formatCount(unreadableCount, "change")} saved on this device could not be read. Check today's records.`;
+      const message = `${formatCount(unreadableCount, "change")} saved on this device could not be read. Check today’s records.`;
       return { message, dismiss: queue.discardUnreadableItems };
     }
     return hasCacheWriteFailed
-      ? { message: "This device's storage is full. Free some space so that Plumlet can start offline." }
+      ? { message: "This device’s storage is full. Free some space so that Plumlet can start offline." }
       : null;
   }
 

@@ -42,7 +42,7 @@ export function PostOverlay({ type, post, onClose }: PostOverlayProps) {
         <ConfirmSheet
           isDestructive
           title="Delete this post?"
-          message="It disappears from everyone's board. This cannot be undone."
+          message="It disappears from everyone’s board. This cannot be undone."
           confirmLabel="Delete"
           onConfirm={() => deletePost(post)}
           onClose={onClose}

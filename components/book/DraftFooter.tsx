@@ -90,7 +90,7 @@ export function DraftFooter({ row, onSaved }: { row: EntryRow; onSaved(): void }
       {step === "confirming" && (
         <ConfirmSheet
           title="Send the last edit?"
-          message={`An entry can be edited only once. After this, nobody can change today's entry for ${row.name}.`}
+          message={`An entry can be edited only once. After this, nobody can change today’s entry for ${row.name}.`}
           confirmLabel="Send edit"
           cancelLabel="Keep editing"
           onConfirm={sendNow}

@@ -58,7 +58,7 @@ function describeMissingEntry(state: LoadState<unknown>, { day, isLocked }: Entr
   if (state.status === "loading") return "Loading…";
   if (state.status === "failed") return state.message;
   if (state.malformedIds.includes(day.id))
-    return "The parent's entry could not be read. Ask them to send it again.";
+    return "The parent’s entry could not be read. Ask them to send it again.";
   return isLocked ? "Nothing was sent from home on this day." : "Nothing from home yet today.";
 }
 

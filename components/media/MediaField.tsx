@@ -16,8 +16,8 @@ import { MediaGallery } from "./MediaGallery";
 import { UploadItem } from "./UploadItem";
 
 const DENIED_MESSAGES: Record<ImageSource, string> = {
-  camera: "Plumlet is not allowed to use the camera. Allow it in this device's settings to take a photo.",
-  library: "Plumlet is not allowed to see your photos. Allow it in this device's settings to choose one.",
+  camera: "Plumlet is not allowed to use the camera. Allow it in this device’s settings to take a photo.",
+  library: "Plumlet is not allowed to see your photos. Allow it in this device’s settings to choose one.",
 };
 
 interface MediaFieldProps {

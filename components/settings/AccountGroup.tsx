@@ -42,7 +42,7 @@ export function AccountGroup({ onChangePassword }: { onChangePassword(): void })
       {openSheet === "signOut" && (
         <ConfirmSheet
           title="Sign out?"
-          message="The children's records are cleared from this device, and it stops getting your notifications."
+          message="The children’s records are cleared from this device, and it stops getting your notifications."
           confirmLabel="Sign out"
           onConfirm={() => signOut("requested")}
           onClose={closeSheet}

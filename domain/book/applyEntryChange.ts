@@ -24,7 +24,7 @@ function applyNoteChange(note: string, before: string, after: string): Outcome<s
   return mergedNote.length <= MAX_NOTE_LENGTH
     ? acceptChange(mergedNote)
     : refuseChange(
-        `With a colleague's text, the note is over ${MAX_NOTE_LENGTH} characters. Shorten it, then try again.`,
+        `With a colleague’s text, the note is over ${MAX_NOTE_LENGTH} characters. Shorten it, then try again.`,
         "conflict",
       );
 }

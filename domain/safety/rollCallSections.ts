@@ -11,7 +11,7 @@ export interface RollCallSection {
 }
 
 function getClassNotice(entries: readonly RollCallEntry[], isUnlisted: boolean): string | null {
-  if (isUnlisted) return "This class's list is not on this device. Check with its staff.";
+  if (isUnlisted) return "This class’s list is not on this device. Check with its staff.";
   return entries.some((entry) => entry.presence === "unknown")
     ? "Arrivals may not have reached this device, so everyone who could be here is listed."
     : null;

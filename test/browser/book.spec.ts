@@ -66,7 +66,7 @@ test("a changed parent entry is unread again, and a malformed one affects only i
   const book = await BookPage.signInAndOpen(device, facility);
 
   await book.openEntry("Ben Ito");
-  await expect(device.getCard("From home")).toContainText("The parent's entry could not be read.");
+  await expect(device.getCard("From home")).toContainText("The parent’s entry could not be read.");
   await expect(book.getNoteField()).toBeEditable();
 
   await book.openEntry("Amara Okoye");
