@@ -1,6 +1,5 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Send from "lucide-react-native/icons/send";
-import pLimit from "p-limit";
 import { useState } from "react";
 import { RoomChildCard } from "../../components/room/RoomChildCard";
 import { RoomList } from "../../components/room/RoomList";
@@ -25,9 +24,6 @@ import { getLoadedData, mapLoadState } from "../../stores/loadState";
 import { presentToast } from "../../stores/toastStore";
 import type { StackScreenProps } from "../navigation/routeTypes";
 
-/** The SDK commits one transaction at a time, so more sends at once would spend their timeout waiting. */
-const MAX_CONCURRENT_SENDS = 3;
-
 export function SendAllScreen({ navigation, route }: StackScreenProps<"SendAll">) {
   const { classId } = route.params;
   const date = useToday();
@@ -47,8 +43,7 @@ export function SendAllScreen({ navigation, route }: StackScreenProps<"SendAll">
 
   async function sendDrafts(): Promise<void> {
     setIsSending(true);
-    const limitConcurrency = pLimit(MAX_CONCURRENT_SENDS);
-    const failures = await Promise.all(chosenDrafts.map((draft) => limitConcurrency(() => sendEntry(draft))));
+    const failures = await Promise.all(chosenDrafts.map(sendEntry));
     const failedNames = chosenDrafts.filter((_, index) => failures[index]).map(({ name }) => name);
     if (failedNames.length > 0) {
       const message = `Sending failed for ${failedNames.join(", ")}. ${failures.find(Boolean)}`;
