@@ -24,7 +24,9 @@ async function runCommand(args: string[]): Promise<string> {
     );
   }
   return [
-    `${options["reset-password"] ? "Reset the password" : "Created the facility"} in project ${project}.`,
+    options["reset-password"]
+      ? `Reset the password in project ${project}.`
+      : `Created the facility in project ${project}. It opens Monday to Friday; change that in Office > Calendar.`,
     `Facility code: ${code}`,
     `Login ID: ${loginId}`,
     `Temporary password: ${password}`,

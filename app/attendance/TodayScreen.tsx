@@ -1,20 +1,17 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import CalendarOff from "lucide-react-native/icons/calendar-off";
 import { useState } from "react";
 import { ClassScreen } from "../../components/account/ClassScreen";
 import { EmptyClass } from "../../components/account/EmptyClass";
 import { NoClassScreen } from "../../components/account/NoClassScreen";
 import { AttendanceBoard } from "../../components/attendance/AttendanceBoard";
+import { ClosedDayBanner } from "../../components/attendance/ClosedDayBanner";
 import { CountPills } from "../../components/attendance/CountPills";
 import { RollCallButton } from "../../components/safety/RollCallButton";
-import { Banner } from "../../components/ui/Banner";
 import { DateBar } from "../../components/ui/DateBar";
 import { IconButton } from "../../components/ui/IconButton";
 import { Loaded } from "../../components/ui/Loaded";
-import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { countAttendance, type CountCategory } from "../../domain/attendance/attendanceCounts";
 import type { ClassRoom } from "../../domain/office/classRoom";
-import { isFacilityOpen } from "../../domain/office/facility";
 import type { LocalDate } from "../../domain/schemas";
 import { formatDate } from "../../domain/time/zonedTime";
 import { useAttendanceRows } from "../../hooks/attendance/useAttendanceRows";
@@ -75,7 +72,6 @@ function ClassTiles({ classRoom, date, today, filter, navigation }: ClassTilesPr
 /** The counts and the tiles each read the attendance themselves, so that a tap does not render this frame. */
 function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & { classRoom: ClassRoom }) {
   const classId = classRoom.id;
-  const { facility } = useWorkspace();
   const isTablet = useIsTablet();
   const { date, today, setDate } = useViewedDate(route.params?.date, navigation.setParams);
   const [filter, setFilter] = useState<CountCategory>("expected");
@@ -108,14 +104,11 @@ function ClassToday({ classRoom, navigation, route }: TabScreenProps<"Today"> & 
         </>
       }
     >
-      {!isFacilityOpen(facility, date) && (
-        <Banner
-          isInset
-          tone="info"
-          icon={CalendarOff}
-          message={`${facility.name} ${isToday ? "is closed today" : "was closed on this day"}.`}
-        />
-      )}
+      <ClosedDayBanner
+        date={date}
+        isToday={isToday}
+        onOpenCalendar={() => navigation.navigate("OfficeCalendar")}
+      />
       <ClassTiles classRoom={classRoom} date={date} today={today} filter={filter} navigation={navigation} />
     </ClassScreen>
   );

@@ -1,15 +1,13 @@
-import CalendarOff from "lucide-react-native/icons/calendar-off";
 import School from "lucide-react-native/icons/school";
 import { useState } from "react";
+import { ClosedDayBanner } from "../../components/attendance/ClosedDayBanner";
 import { CountPills } from "../../components/attendance/CountPills";
 import { ClassCardGrid } from "../../components/overview/ClassCardGrid";
-import { Banner } from "../../components/ui/Banner";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Loaded } from "../../components/ui/Loaded";
 import { Screen } from "../../components/ui/Screen";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { countAttendance, type CountCategory } from "../../domain/attendance/attendanceCounts";
-import { isFacilityOpen } from "../../domain/office/facility";
 import { formatTimeInZone } from "../../domain/time/timeText";
 import { formatDate } from "../../domain/time/zonedTime";
 import { useClassOverviews } from "../../hooks/overview/useClassOverviews";
@@ -55,9 +53,7 @@ export function OfficeOverviewScreen({ navigation }: StackScreenProps<"OfficeOve
         />
       }
     >
-      {!isFacilityOpen(facility, today) && (
-        <Banner isInset tone="info" icon={CalendarOff} message={`${facility.name} is closed today.`} />
-      )}
+      <ClosedDayBanner isToday date={today} onOpenCalendar={() => navigation.navigate("OfficeCalendar")} />
       <Loaded state={state} empty={EMPTY_STATE}>
         {(overviews) => (
           <ClassCardGrid overviews={overviews} namedCategory={namedCategory} onOpenClass={openClass} />
