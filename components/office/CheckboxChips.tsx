@@ -4,6 +4,8 @@ import { Chip } from "../ui/Chip";
 import type { Option } from "../ui/RadioGroup";
 import { Row } from "../ui/Stack";
 
+const MAX_COMPACT_LABEL_LENGTH = 3;
+
 export const WEEKDAY_OPTIONS = WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, "short") }));
 
 interface CheckboxChipsProps<TValue> {
@@ -16,7 +18,7 @@ interface CheckboxChipsProps<TValue> {
 }
 
 export function CheckboxChips<TValue>({ label, options, values, onChange }: CheckboxChipsProps<TValue>) {
-  const isWeek = options === WEEKDAY_OPTIONS;
+  const isCompact = options.every((option) => option.label.length <= MAX_COMPACT_LABEL_LENGTH);
 
   function toggleValue(toggledValue: TValue) {
     const isChecked = (value: TValue) =>
@@ -25,7 +27,7 @@ export function CheckboxChips<TValue>({ label, options, values, onChange }: Chec
   }
 
   return (
-    <Row role="group" aria-label={label} wraps style={isWeek && styles.week}>
+    <Row role="group" aria-label={label} wraps style={isCompact && styles.compactGroup}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -33,7 +35,7 @@ export function CheckboxChips<TValue>({ label, options, values, onChange }: Chec
           label={option.label}
           isSelected={values.includes(option.value)}
           onPress={() => toggleValue(option.value)}
-          style={isWeek && styles.weekday}
+          style={isCompact && styles.compactChip}
         />
       ))}
     </Row>
@@ -41,4 +43,4 @@ export function CheckboxChips<TValue>({ label, options, values, onChange }: Chec
 }
 
 // Seven 44 px weekday chips fit one row of a card on a 390 px phone.
-const styles = StyleSheet.create({ week: { gap: 3 }, weekday: { paddingHorizontal: 8 } });
+const styles = StyleSheet.create({ compactGroup: { gap: 3 }, compactChip: { paddingHorizontal: 8 } });
