@@ -38,7 +38,9 @@ async function writeAsAuthor(client: FacilityClient, action: EntryAction): Promi
 }
 
 function writeThroughFunctions(client: FacilityClient, action: EntryAction): Promise<EntryWriteResult> {
-  return callOperation(client, applyEntryActionOperation, action, REQUEST_TIMEOUT_MS);
+  // Nothing retries a send, so it keeps the default timeout, which leaves room for a cold start.
+  const timeoutMs = action.intent.type === "change" ? REQUEST_TIMEOUT_MS : undefined;
+  return callOperation(client, applyEntryActionOperation, action, timeoutMs);
 }
 
 export async function replayEntryAction(client: FacilityClient, action: EntryAction): Promise<ReplayResult> {
