@@ -11,6 +11,8 @@ import type { SoakWorld } from "./soakWorld";
 
 /** On both sides of the 5 minutes that the rules allow a device to be ahead. */
 const CLOCK_SKEW_MINUTES = [-180, -10, 3, 20];
+/** On a busy machine, starting an emulated function can take longer than the app waits. */
+const OFFICE_TIMEOUT_MS = 120_000;
 
 interface FaultContext {
   world: SoakWorld;
@@ -64,12 +66,17 @@ export const FAULTS: Record<string, (context: FaultContext) => unknown> = {
 
   "teacher reassigned": ({ world, random }) => {
     const { loginId, displayName } = random.pickItem(world.teachers);
-    callOperation(world.adminClient, updateStaffOperation, {
-      staffId: world.facility.getUid(loginId),
-      displayName,
-      role: "staff",
-      classIds: [random.pickItem(world.classIds)],
-    });
+    return callOperation(
+      world.adminClient,
+      updateStaffOperation,
+      {
+        staffId: world.facility.getUid(loginId),
+        displayName,
+        role: "staff",
+        classIds: [random.pickItem(world.classIds)],
+      },
+      OFFICE_TIMEOUT_MS,
+    );
   },
 
   "child moved": moveChild,
