@@ -1,4 +1,4 @@
-import { formatCount, getInitials } from "./text";
+import { formatCount, getExcerpt, getInitials } from "./text";
 
 test.each([
   ["Amara Okoye", "AO"],
@@ -15,4 +15,11 @@ test.each([
   [2, "2 children"],
 ])("a count of %i reads %s", (count, expected) => {
   expect(formatCount(count, "child", "children")).toBe(expected);
+});
+
+test.each([
+  ["Nap\n\nover", "Nap over"],
+  ["Bottles🍼🍼🍼", "Bottles🍼…"],
+])("the excerpt of %j is %j", (text, expected) => {
+  expect(getExcerpt(text, 9)).toBe(expected);
 });

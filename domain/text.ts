@@ -18,3 +18,11 @@ export function getInitials(name: string): string {
 export function sortByName<TItem extends { name: string }>(items: readonly TItem[]): TItem[] {
   return [...items].sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
 }
+
+/** `text` on one line, cut to `maxLength` code points. */
+export function getExcerpt(text: string, maxLength: number): string {
+  const codePoints = Array.from(text.replace(/\s+/g, " "));
+  return codePoints.length <= maxLength
+    ? codePoints.join("")
+    : `${codePoints.slice(0, maxLength - 1).join("")}…`;
+}

@@ -1,8 +1,9 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
-import { awaitsAcknowledgement, getExcerpt } from "../../domain/board/staffPost";
+import { awaitsAcknowledgement } from "../../domain/board/staffPost";
 import { isClassInAudience } from "../../domain/notices/audience";
+import { getExcerpt } from "../../domain/text";
 import { useLatestPosts } from "../../hooks/board/usePosts";
 import { Banner } from "../ui/Banner";
 import { Icon } from "../ui/Icon";

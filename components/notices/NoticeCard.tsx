@@ -3,6 +3,7 @@ import { memo } from "react";
 import { RADIUS } from "../../constants/theme";
 import { getDisplayTitle } from "../../domain/notices/describeNotice";
 import type { Notice } from "../../domain/notices/notice";
+import { getExcerpt } from "../../domain/text";
 import { createThemedStyles } from "../../hooks/useActiveTheme";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
@@ -18,7 +19,7 @@ export const SELECTION_RING_WIDTH = 2;
 const PREVIEW_LENGTH = 240;
 
 function Preview({ notice }: { notice: Notice }) {
-  const text = notice.body.slice(0, PREVIEW_LENGTH).replace(/\s+/g, " ").trim();
+  const text = getExcerpt(notice.body.trim(), PREVIEW_LENGTH);
   return (
     <>
       {text !== "" && (

@@ -1,7 +1,7 @@
 import { buildStaffPost } from "../../test/builders/board";
 import { buildStaffUser } from "../../test/builders/office";
 import { listPostReaders } from "./postReaders";
-import { getExcerpt, isRecipient } from "./staffPost";
+import { isRecipient } from "./staffPost";
 
 test.each([
   ["a teacher of the class", { classIds: ["robins"] }, true],
@@ -24,11 +24,4 @@ test("a reader who has since left the class stays in the list of readers", () =>
     buildStaffUser({ id: "wanda", classIds: ["wrens"] }),
   ];
   expect(listPostReaders(post, staff).map(({ id }) => id)).toEqual(["noor"]);
-});
-
-test.each([
-  ["Nap\n\nover", "Nap over"],
-  ["Bottles🍼🍼🍼", "Bottles🍼…"],
-])("the excerpt of %j is %j", (text, expected) => {
-  expect(getExcerpt(text, 9)).toBe(expected);
 });

@@ -55,11 +55,3 @@ export function isUnseenBy(post: StaffPost, staffUser: StaffUser): boolean {
 export function awaitsAcknowledgement(post: StaffPost, staffUser: StaffUser): boolean {
   return post.handover && isRecipient(post, staffUser) && !post.acknowledgedBy[staffUser.id];
 }
-
-/** `text` on one line, cut to `maxLength` code points. */
-export function getExcerpt(text: string, maxLength: number): string {
-  const codePoints = Array.from(text.replace(/\s+/g, " "));
-  return codePoints.length <= maxLength
-    ? codePoints.join("")
-    : `${codePoints.slice(0, maxLength - 1).join("")}…`;
-}

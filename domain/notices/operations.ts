@@ -1,15 +1,15 @@
 import * as v from "valibot";
 import { defineOperation } from "../operation";
 import { idSchema } from "../schemas";
-import { NOTICE_PAGE_SIZE } from "./notice";
+import { NOTICE_PAGE_SIZE, noticeContentSchema } from "./notice";
 
 const noticeTargetSchema = v.object({ noticeId: idSchema });
 
-/** Sends the stored draft, provided that it is still at the `revision` that its author confirmed. */
+/** Sends the stored draft, provided that it holds exactly the `content` that its author confirmed. */
 export const sendNoticeOperation = defineOperation(
   "notices",
   "sendNotice",
-  v.object({ noticeId: idSchema, revision: v.number() }),
+  v.object({ noticeId: idSchema, content: noticeContentSchema }),
   v.null(),
 );
 

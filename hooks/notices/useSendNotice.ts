@@ -1,6 +1,7 @@
+import * as v from "valibot";
 import { useSession } from "../../contexts/SessionContext";
 import { selectAudience } from "../../domain/notices/audience";
-import type { Notice } from "../../domain/notices/notice";
+import { noticeContentSchema, type Notice } from "../../domain/notices/notice";
 import { sendNoticeOperation } from "../../domain/notices/operations";
 import { callOperation } from "../../lib/firebase/callOperation";
 import { getGuardiansSource } from "../../lib/office/sources";
@@ -11,18 +12,20 @@ import { useIsMounted } from "../useIsMounted";
 import { useLiveDocuments } from "../useLiveDocuments";
 import { useQueueItems } from "../useQueue";
 
-export function useSendNotice({ id: noticeId, revision, audienceClassIds }: Notice) {
+export function useSendNotice(draft: Notice) {
+  const { id: noticeId, audienceClassIds } = draft;
   const session = useSession();
   const queuedItem = useQueueItems("noticeDraft").find(({ action }) => action.documentId === noticeId);
   const guardiansState = useLiveDocuments(getGuardiansSource());
   const isMounted = useIsMounted();
 
   async function sendNotice(): Promise<void> {
-    // If the lane fails to drain, the stored draft is not at `revision` and the server refuses to send it.
+    // If the lane fails to drain, the stored draft differs from `draft` and the server refuses to send it.
     if (queuedItem) await waitForLane(session, queuedItem.action);
     // The user cancelled while the draft was still saving.
     if (!isMounted.current) return;
-    await callOperation(session.client, sendNoticeOperation, { noticeId, revision });
+    const content = v.parse(noticeContentSchema, draft);
+    await callOperation(session.client, sendNoticeOperation, { noticeId, content });
     presentToast({ tone: "success", message: "Notice sent" });
   }
 

@@ -1,11 +1,8 @@
 import { getFirestore } from "firebase-admin/firestore";
-import {
-  awaitsAcknowledgement,
-  getExcerpt,
-  isRecipient,
-  staffPostSchema,
-} from "../../../domain/board/staffPost";
+import { awaitsAcknowledgement, isRecipient, staffPostSchema } from "../../../domain/board/staffPost";
 import { staffUserSchema } from "../../../domain/office/staff";
+import type { PushResult } from "../../../domain/pushResult";
+import { getExcerpt } from "../../../domain/text";
 import type { PushSender } from "../../../services/pushGateway";
 import { getCollection, parseDocument, parseDocuments } from "../firestore";
 import { deliverPush } from "../push/deliverPush";
@@ -17,7 +14,7 @@ export async function distributePost(
   pushGateway: PushSender | null,
   facilityId: string,
   postId: string,
-): Promise<void> {
+): Promise<PushResult | null> {
   const staff = parseDocuments(
     staffUserSchema,
     await getCollection(facilityId, "staff").where("active", "==", true).get(),
@@ -35,10 +32,10 @@ export async function distributePost(
     }
     return storedPost;
   });
-  if (!post) return;
+  if (!post) return null;
 
   const authorName = staff.find(({ id }) => id === post.authorId)?.displayName ?? "a colleague";
-  await deliverPush(pushGateway, {
+  return deliverPush(pushGateway, {
     payload: {
       title: `${post.handover ? "Handover" : "Post"} from ${authorName}`,
       body: getExcerpt(post.text, PUSH_BODY_LENGTH),

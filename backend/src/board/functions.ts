@@ -2,6 +2,7 @@ import { onDocumentCreated } from "firebase-functions/firestore";
 import { recordReceiptOperation } from "../../../domain/board/postActions";
 import type { BackendServices } from "../backendServices";
 import { createEndpoint, defineHandler } from "../endpoint";
+import { requestRedeliveryOnFailure } from "../push/requestRedelivery";
 import { distributePost } from "./distributePost";
 import { recordReceipt } from "./recordReceipt";
 
@@ -11,7 +12,10 @@ export function createBoardFunctions({ pushGateway }: BackendServices) {
 
     onStaffPostCreated: onDocumentCreated(
       { document: "facilities/{facilityId}/staffPosts/{postId}", retry: true },
-      ({ params }) => distributePost(pushGateway, params.facilityId, params.postId),
+      async (event) => {
+        const { facilityId, postId } = event.params;
+        requestRedeliveryOnFailure(await distributePost(pushGateway, facilityId, postId), event);
+      },
     ),
   };
 }

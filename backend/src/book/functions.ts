@@ -2,6 +2,7 @@ import { onDocumentUpdated } from "firebase-functions/firestore";
 import { applyEntryActionOperation, markParentEntryReadOperation } from "../../../domain/book/operations";
 import type { BackendServices } from "../backendServices";
 import { createEndpoint, defineHandler } from "../endpoint";
+import { requestRedeliveryOnFailure } from "../push/requestRedelivery";
 import { createGuardianEndpoint } from "./guardianEndpoint";
 import { markParentEntryRead } from "./markParentEntryRead";
 import { pushDailyEntry } from "./pushDailyEntry";
@@ -18,9 +19,10 @@ export function createBookFunctions({ pushGateway }: BackendServices) {
 
     dailyEntryPush: onDocumentUpdated(
       { document: "facilities/{facilityId}/dailyEntries/{entryId}", retry: true },
-      async ({ data, params }) => {
+      async (event) => {
+        const { data, params } = event;
         if (data && data.before.get("status") !== data.after.get("status"))
-          await pushDailyEntry(pushGateway, params.facilityId, data.after);
+          requestRedeliveryOnFailure(await pushDailyEntry(pushGateway, params.facilityId, data.after), event);
       },
     ),
   };

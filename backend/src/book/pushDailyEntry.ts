@@ -2,6 +2,7 @@ import type { DocumentSnapshot } from "firebase-admin/firestore";
 import * as v from "valibot";
 import { dailyEntrySchema } from "../../../domain/book/dailyEntry";
 import { guardianSchema } from "../../../domain/office/guardian";
+import type { PushResult } from "../../../domain/pushResult";
 import type { PushSender } from "../../../services/pushGateway";
 import { getCollection, parseDocument, parseDocuments } from "../firestore";
 import { deliverPush } from "../push/deliverPush";
@@ -14,9 +15,9 @@ export async function pushDailyEntry(
   pushGateway: PushSender | null,
   facilityId: string,
   snapshot: DocumentSnapshot,
-): Promise<void> {
+): Promise<PushResult | null> {
   const entry = parseDocument(entryHeaderSchema, snapshot);
-  if (!entry || entry.status === "draft") return;
+  if (!entry || entry.status === "draft") return null;
   const guardianQuery = getCollection(facilityId, "guardians").where(
     "childIds",
     "array-contains",
@@ -24,11 +25,11 @@ export async function pushDailyEntry(
   );
   const recipients = parseDocuments(guardianSchema, await guardianQuery.get());
   const childName = recipients[0]?.childNames[entry.childId];
-  if (!childName) return;
+  if (!childName) return null;
 
   const isEdit = entry.status === "edited";
   // A push shows on a locked screen, so it carries nothing from the entry itself.
-  await deliverPush(pushGateway, {
+  return deliverPush(pushGateway, {
     payload: {
       title: `${childName}'s day`,
       body: isEdit ? "Today's entry has been edited." : "Today's entry is ready to read.",

@@ -6,17 +6,14 @@ import {
   retryNoticePushOperation,
   sendNoticeOperation,
 } from "../../../domain/notices/operations";
-import { MINUTE_MS } from "../../../domain/time/zonedTime";
 import type { BackendServices } from "../backendServices";
 import { createEndpoint, defineHandler } from "../endpoint";
+import { requestRedeliveryOnFailure } from "../push/requestRedelivery";
 import { getNoticeReference, parseSentNotice } from "./noticeQueries";
 import { noticePushSchema, pushNotice } from "./pushNotice";
 import { recountNewestNotices, recountNotices, updateReadRatio } from "./readRatio";
 import { remindUnread } from "./remindUnread";
 import { sendNotice } from "./sendNotice";
-
-/** Bridges a provider's outage. A token that fails for longer is left to the admin's Retry button. */
-const PUSH_RETRY_WINDOW_MS = 15 * MINUTE_MS;
 
 export function createNoticeFunctions({ pushGateway }: BackendServices) {
   return {
@@ -35,18 +32,16 @@ export function createNoticeFunctions({ pushGateway }: BackendServices) {
 
     onNoticePushRequested: onDocumentCreated(
       { document: "facilities/{facilityId}/noticePushes/{pushId}", retry: true },
-      async ({ params: { facilityId, pushId }, data, time }) => {
-        const { noticeId, reminderCount } = v.parse(noticePushSchema, data?.data());
+      async (event) => {
+        const { facilityId } = event.params;
+        const { noticeId, reminderCount } = v.parse(noticePushSchema, event.data?.data());
         const notice = parseSentNotice(await getNoticeReference(facilityId, noticeId).get());
         // A later reminder reaches everyone whom this push would.
         if (notice.reminderCount !== reminderCount) return;
-        const { failedCount } = await pushNotice(pushGateway, notice);
+        const result = await pushNotice(pushGateway, notice);
         // Covers a roster change whose own recount ran while the notice was still a draft.
         await recountNotices(facilityId, [noticeId]);
-        if (failedCount > 0 && Date.now() - Date.parse(time) < PUSH_RETRY_WINDOW_MS)
-          throw new Error(
-            `pushId=${pushId} has failedCount=${failedCount}. The platform will redeliver the event.`,
-          );
+        requestRedeliveryOnFailure(result, event);
       },
     ),
 

@@ -2,6 +2,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import * as v from "valibot";
 import type { Notice } from "../../../domain/notices/notice";
 import type { PushResult } from "../../../domain/pushResult";
+import { getExcerpt } from "../../../domain/text";
 import type { PushPayload, PushSender } from "../../../services/pushGateway";
 import { getCollection } from "../firestore";
 import { deliverPush } from "../push/deliverPush";
@@ -25,10 +26,9 @@ export function requestNoticePush(transaction: Transaction, facilityId: string, 
 
 function buildPayload({ id, facilityId, title, body, category, reminderCount }: Notice): PushPayload {
   const labels = [reminderCount > 0 && "Reminder", category === "emergency" && "Emergency", title];
-  const characters = Array.from(body);
   return {
     title: labels.filter(Boolean).join(": "),
-    body: characters.length > PREVIEW_LENGTH ? `${characters.slice(0, PREVIEW_LENGTH).join("")}…` : body,
+    body: getExcerpt(body, PREVIEW_LENGTH),
     facilityId,
     subject: { type: "notice", id },
   };

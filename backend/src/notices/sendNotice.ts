@@ -1,7 +1,13 @@
+import { isDeepStrictEqual } from "node:util";
 import { getFirestore } from "firebase-admin/firestore";
 import * as v from "valibot";
 import { EMPTY_AUDIENCE_MESSAGE } from "../../../domain/notices/audience";
-import { noticeSchema, sendableTextSchema } from "../../../domain/notices/notice";
+import {
+  noticeContentSchema,
+  noticeSchema,
+  sendableTextSchema,
+  type NoticeContent,
+} from "../../../domain/notices/notice";
 import type { OperationContext } from "../endpoint";
 import { parseDocument } from "../firestore";
 import { createAccessError, createRefusal } from "../refusals";
@@ -10,7 +16,7 @@ import { requestNoticePush } from "./pushNotice";
 import { countRoster } from "./readRatio";
 
 export async function sendNotice(
-  { noticeId, revision }: { noticeId: string; revision: number },
+  { noticeId, content }: { noticeId: string; content: NoticeContent },
   { facilityId, caller }: OperationContext,
 ): Promise<null> {
   const reference = getNoticeReference(facilityId, noticeId);
@@ -23,7 +29,7 @@ export async function sendNotice(
       throw createAccessError(`uid=${caller.id} is not the author of noticeId=${noticeId}.`);
     // A repeat after a lost reply.
     if (notice.status === "sent") return;
-    if (notice.revision !== revision)
+    if (!isDeepStrictEqual(v.parse(noticeContentSchema, notice), content))
       throw createRefusal("The saved draft differs from the one on this screen. Check it, then send again.");
 
     const text = v.safeParse(sendableTextSchema, notice);

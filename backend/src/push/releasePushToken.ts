@@ -4,11 +4,14 @@ import * as v from "valibot";
 import { pushRegistrationSchema, registrationKeySchema } from "../../../domain/push/pushRegistration";
 import { getCollection, parseDocument } from "../firestore";
 
+/** Anyone can call this function, so this bounds what a flood of requests can cost. */
+const MAX_INSTANCES = 2;
+
 /**
  * Clears the token that a device registered, unless another device has replaced it since. It needs no ID token,
  * because after an offline sign-out the device has none: the secret `registrationId` is the authorisation.
  */
-export const releasePushToken = onCall<unknown>(async ({ data }) => {
+export const releasePushToken = onCall<unknown>({ maxInstances: MAX_INSTANCES }, async ({ data }) => {
   if (!v.is(registrationKeySchema, data))
     throw new HttpsError("invalid-argument", "The request needs a facilityId and a registrationId.");
   const reference = getCollection(data.facilityId, "pushRegistrations").doc(data.registrationId);
