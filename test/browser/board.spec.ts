@@ -3,6 +3,7 @@ import { FIRST_PAGE_SIZE } from "../../lib/board/sources";
 import { buildPostDocument } from "../builders/board";
 import { expect, TABLET, test } from "./fixtures";
 import { BoardPage } from "./pages/BoardPage";
+import { MediaFieldPage } from "./pages/MediaFieldPage";
 
 /** Stores a post by Sam. */
 function seedPost(facility, id, ageMinutes, overrides = {}) {
@@ -104,6 +105,28 @@ test("a post typed without a connection survives restarts and is delivered", asy
   await expect
     .poll(() => facility.listDocuments("staffPosts"))
     .toMatchObject([{ text: "The gate code changed." }]);
+});
+
+test("a post whose photo has not uploaded waits on the board, then goes out with it", async ({
+  facility,
+  openDevice,
+}) => {
+  const device = await openDevice();
+  const board = new BoardPage(device);
+  const media = new MediaFieldPage(device);
+  await device.signIn(facility);
+  await board.openComposer();
+  await device.setFault("uploadFails", true);
+  await media.addFiles("camera", await media.buildPhoto("coat.jpg"));
+  await expect(media.getRetryButton("coat.jpg")).toBeVisible();
+  await board.publishPost("Whose coat?");
+  await expect(board.getPost("Whose coat?")).toContainText("Waiting for its photo");
+
+  await device.setFault("uploadFails", false);
+  await board.getPostButton("Whose coat?", "Retry uploading coat.jpg").click();
+
+  await expect(board.getPostButton("Whose coat?", "Seen by 0")).toBeVisible();
+  await expect(board.getPost("Whose coat?").getByAltText("Photo")).toHaveJSProperty("naturalWidth", 800);
 });
 
 test("only the author can delete a post", async ({ facility, openDevice }) => {
