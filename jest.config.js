@@ -7,20 +7,20 @@ const nodeProject = {
 const TRANSPILED_PACKAGES =
   "@?react-native|@?expo|@react-navigation|@shopify|@?firebase|lucide-react-native|standard-navigation";
 
+/** Babel takes minutes over the whole app, so it keeps only React Native's Flow, Expo and the files that call `jest.mock`. */
+const ESBUILD_PATTERNS = [
+  "^(?!.*(/node_modules/|/test/native/|\\.test\\.tsx$)).*\\.tsx?$",
+  "/node_modules/(@react-navigation|@shopify|@?firebase|lucide-react-native|react-native-(svg|screens))/.*\\.(m?js|tsx?)$",
+  "/node_modules/react-native-gesture-handler/(src|lib)/.*\\.(js|tsx?)$",
+];
+
 function createNativeProject(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
-  const [transformer, babelOptions] = transform["\\.[jt]sx?$"];
-  // Jest runs CommonJS, where the `import()` of a lazy screen has to become a `require`.
-  const babelTransform = [
-    transformer,
-    { ...babelOptions, plugins: ["@babel/plugin-transform-dynamic-import"] },
-  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["**/*.test.tsx"],
     setupFiles: ["<rootDir>/test/native/setUpNativeModules.ts"],
-    transform: { "\\.[jt]sx?$": babelTransform, "\\.mjs$": babelTransform },
+    transform: { [ESBUILD_PATTERNS.join("|")]: "<rootDir>/test/native/esbuildTransformer.js" },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES})`],
   };
 }

@@ -34,3 +34,8 @@ Object.assign(NativeModules, {
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
 });
+
+// These tests hand in a session and never call Firebase, whose SDK is the slowest code to transpile.
+jest.mock("firebase/auth", () => ({ getReactNativePersistence: jest.fn() }));
+jest.mock("firebase/firestore", () => ({}));
+jest.mock("firebase/functions", () => ({}));
