@@ -45,6 +45,13 @@ export const replaceIssuedPasswordOperation = defineOperation(
   v.null(),
 );
 
+export const revokeEarlierSignInsOperation = defineOperation(
+  "office",
+  "revokeEarlierSignIns",
+  v.object({}),
+  v.null(),
+);
+
 /** 32 characters, so that a random byte maps to one without bias. It omits the look-alikes 0, 1, l and o. */
 const TEMPORARY_PASSWORD_ALPHABET = "abcdefghijkmnpqrstuvwxyz23456789";
 const GROUP_COUNT = 3;

@@ -3,7 +3,7 @@ import { useSession } from "../../contexts/SessionContext";
 import type { StaffUser } from "../../domain/office/staff";
 import { signOutIfRevoked } from "../../lib/account/password";
 
-/** Ends the session on a device that signed in before the user's password was reset. */
+/** Ends the session on a device that signed in before the user's password was reset or changed. */
 export function useSignInRevocation(user: StaffUser | null): void {
   const { client } = useSession();
   useEffect(() => {

@@ -6,7 +6,7 @@ import {
   updatePassword,
 } from "firebase/auth";
 import { getLoginEmail } from "../../domain/account/credentials";
-import { replaceIssuedPasswordOperation } from "../../domain/account/password";
+import { replaceIssuedPasswordOperation, revokeEarlierSignInsOperation } from "../../domain/account/password";
 import { isSignInRevoked, type StaffUser } from "../../domain/office/staff";
 import { callOperation } from "../firebase/callOperation";
 import type { FacilityClient } from "../firebase/client";
@@ -35,6 +35,8 @@ export async function changePassword(
   if (!user) throw new FirebaseError("unauthenticated", `No Auth user is signed in for uid=${client.uid}.`);
   const credential = EmailAuthProvider.credential(getLoginEmail(client.facilityId, loginId), currentPassword);
   await applyTimeout(reauthenticateWithCredential(user, credential));
+  // Other devices' ID tokens would outlive the password by up to an hour. This goes first, so a failure can be retried.
+  await callOperation(client, revokeEarlierSignInsOperation, {});
   await applyTimeout(updatePassword(user, password));
 }
 

@@ -1,4 +1,4 @@
-import { replaceIssuedPasswordOperation } from "../../domain/account/password";
+import { replaceIssuedPasswordOperation, revokeEarlierSignInsOperation } from "../../domain/account/password";
 import * as operations from "../../domain/office/operations";
 import { callOperation } from "../../lib/firebase/callOperation";
 import { buildAccessTable, closeClients, createClientOfKind, getAccess } from "../support/testClient";
@@ -28,9 +28,11 @@ describe.each(Object.values(operations))("$name", (operation) => {
   });
 });
 
-test.each(buildAccessTable("owner", "class colleague", "other class", "admin"))(
-  "%s calling replaceIssuedPassword is %s",
-  async (kind, expected) => {
-    expect(await getOperationAccess(kind, replaceIssuedPasswordOperation)).toBe(expected);
-  },
-);
+describe.each([replaceIssuedPasswordOperation, revokeEarlierSignInsOperation])("$name", (operation) => {
+  test.each(buildAccessTable("owner", "class colleague", "other class", "admin"))(
+    "%s is %s",
+    async (kind, expected) => {
+      expect(await getOperationAccess(kind, operation)).toBe(expected);
+    },
+  );
+});

@@ -9,13 +9,14 @@ import {
   updateStaffOperation,
 } from "../../domain/office/operations";
 import { signInStaffUser } from "../../lib/account/auth";
-import { replaceIssuedPassword } from "../../lib/account/password";
+import { changePassword, replaceIssuedPassword } from "../../lib/account/password";
 import { callOperation } from "../../lib/firebase/callOperation";
 import { fetchSource } from "../../lib/firebase/readSource";
 import { getChildSource } from "../../lib/office/sources";
 import { closeClients, createSignedInClient, createSignedOutClient, getAccess } from "../support/testClient";
 import { createTestFacility, TEST_PASSWORD } from "../support/testFacility";
 import { buildRefusalMatcher, createTestOffice } from "../support/testOffice";
+import { waitUntil } from "../support/waitUntil";
 
 const ISSUED_PASSWORD = "k7mq-x2ab-9tfe";
 const OWN_PASSWORD = "plum tree shade";
@@ -144,6 +145,16 @@ describe("a device signed in before a password reset", () => {
     await replaceIssuedPassword(newClient, "noor", OWN_PASSWORD);
     expect([await getReadAccess(newClient), await getReadAccess(oldClient)]).toEqual(["allowed", "refused"]);
   });
+});
+
+test("changing one's own password ends the access of one's other devices", async () => {
+  const client = await createSignedInClient(office, "noor");
+  const otherClient = await createSignedInClient(office, "noor");
+  // `auth_time` has a resolution of one second.
+  const { claims } = await otherClient.auth.currentUser.getIdTokenResult();
+  await waitUntil(() => Date.now() / 1000 >= Number(claims.auth_time) + 1);
+  await changePassword(client, "noor", { currentPassword: TEST_PASSWORD, password: OWN_PASSWORD });
+  expect([await getReadAccess(client), await getReadAccess(otherClient)]).toEqual(["allowed", "refused"]);
 });
 
 test("an admin cannot reset a password at another facility", async () => {

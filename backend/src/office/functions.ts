@@ -1,8 +1,12 @@
 import type * as v from "valibot";
-import { replaceIssuedPasswordOperation } from "../../../domain/account/password";
+import {
+  replaceIssuedPasswordOperation,
+  revokeEarlierSignInsOperation,
+} from "../../../domain/account/password";
 import * as operations from "../../../domain/office/operations";
 import type { Operation } from "../../../domain/operation";
 import { replaceIssuedPassword } from "../account/issuedPassword";
+import { revokeEarlierSignIns } from "../account/revokeEarlierSignIns";
 import { createEndpoint, defineHandler, type OperationContext } from "../endpoint";
 import { planAbsence, removeAbsence, setClosedDates, setOpenWeekdays } from "./calendar";
 import { addChild, updateChild } from "./children";
@@ -15,7 +19,7 @@ import { resetPassword, setStaffActive, updateStaff } from "./staff";
 /** A command returns no data: clients see its effect through their listeners. */
 function defineCommand<TInput extends v.GenericSchema>(
   operation: Operation<TInput, v.GenericSchema<null>>,
-  accessLevel: "account" | "admin",
+  accessLevel: "account" | "staff" | "admin",
   run: (input: v.InferOutput<TInput>, context: OperationContext) => Promise<void>,
 ) {
   return defineHandler(operation, accessLevel, async (input, context) => {
@@ -28,6 +32,7 @@ export function createOfficeFunctions() {
   return {
     office: createEndpoint([
       defineCommand(replaceIssuedPasswordOperation, "account", replaceIssuedPassword),
+      defineCommand(revokeEarlierSignInsOperation, "staff", revokeEarlierSignIns),
       defineCommand(operations.saveFacilityOperation, "admin", saveFacility),
       defineCommand(operations.saveClassOperation, "admin", saveClass),
       defineCommand(operations.reorderClassesOperation, "admin", reorderClasses),
