@@ -4,6 +4,7 @@ import type { LocalDate } from "./schemas";
 export type CollectionName =
   | "staff"
   | "classes"
+  | "formerClasses"
   | "children"
   | "guardians"
   | "attendance"

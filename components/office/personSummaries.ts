@@ -6,7 +6,7 @@ import type { PersonSummary } from "./PersonGrid";
 
 /** The birth date tells two children with the same name apart. */
 export function formatChildDetail({ birthDate }: Child, className: string): string {
-  return birthDate ? `${className} · ${formatDate(birthDate, "d LLL yyyy")}` : className;
+  return [className, birthDate && formatDate(birthDate, "d LLL yyyy")].filter(Boolean).join(" · ");
 }
 
 export function buildChildSummary(child: Child, className: string, today: LocalDate): PersonSummary {

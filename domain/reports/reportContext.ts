@@ -6,7 +6,7 @@ export interface ReportContext {
   timezone: string;
   temperatureUnit: TemperatureUnit;
   today: LocalDate;
-  /** Every class of the facility, in `sortOrder`. */
+  /** Every class of the facility, in `sortOrder`, then the deleted ones. */
   classes: readonly { id: string; name: string }[];
   getStaffName(staffId: string): string;
 }

@@ -1,10 +1,14 @@
 import {
   deleteClassOperation,
   moveChildrenOperation,
+  reenrolChildOperation,
   reorderClassesOperation,
   saveClassOperation,
   saveFacilityOperation,
+  withdrawChildOperation,
 } from "../../domain/office/operations";
+import { readRegisterOperation } from "../../domain/reports/operations";
+import { FACILITY_SCOPE } from "../../domain/reports/reportFilter";
 import { addDays, getDateInZone, getDayEndInZone } from "../../domain/time/zonedTime";
 import { buildAttendanceDay } from "../builders/attendance";
 import { closeClients } from "../support/testClient";
@@ -58,11 +62,24 @@ test("a class with children cannot be deleted", async () => {
   await expect(deleteWrens()).rejects.toMatchObject(buildRefusalMatcher("has children"));
 });
 
-test("an empty class with a past register cannot be deleted", async () => {
-  const day = buildAttendanceDay({ childId: "zuri", classId: "wrens", date: addDays(office.today, -1) });
+test("a deleted class keeps its name in past registers", async () => {
+  const date = addDays(office.today, -1);
+  const day = buildAttendanceDay({ childId: "zuri", classId: "wrens", date });
   await office.mergeDocument(`attendance/${day.id}`, day);
   await emptyWrens();
-  await expect(deleteWrens()).rejects.toMatchObject(buildRefusalMatcher("past registers"));
+  await deleteWrens();
+  const filter = { range: { from: date, to: date }, scope: FACILITY_SCOPE, includesDays: false };
+  expect((await office.callAsAdmin(readRegisterOperation, filter)).rows).toMatchObject([
+    { className: "Wrens" },
+  ]);
+});
+
+test("a withdrawn child cannot be re-enrolled in a deleted class", async () => {
+  await office.callAsAdmin(withdrawChildOperation, { childId: "zuri" });
+  await deleteWrens();
+  await expect(office.callAsAdmin(reenrolChildOperation, { childId: "zuri" })).rejects.toMatchObject(
+    buildRefusalMatcher("no longer exists", "classId"),
+  );
 });
 
 test("deleting an unused class unassigns its staff", async () => {

@@ -103,6 +103,11 @@ test.each(["owner", "admin"])("%s cannot read the digest of an issued password",
   expect(await getAccess(getDoc(reference))).toBe("refused");
 });
 
+test.each(["formerClasses/larks", "markers/officeLock"])("an admin cannot write %s", async (path) => {
+  const reference = openAs(facility, "admin").getDocument(path);
+  expect(await getAccess(setDoc(reference, { name: "Larks" }))).toBe("refused");
+});
+
 describe("a user with an issued password", () => {
   beforeAll(() => facility.mergeDocument(getStaffPath("lena"), buildStaffUser({ mustChangePassword: true })));
 

@@ -1,5 +1,4 @@
-import { FieldValue, getFirestore, type Transaction } from "firebase-admin/firestore";
-import type { CollectionName } from "../../../domain/collections";
+import { FieldValue } from "firebase-admin/firestore";
 import { classRoomSchema, type ClassRoom } from "../../../domain/office/classRoom";
 import { getNameKey, OFFICE_LIMITS } from "../../../domain/office/inputs";
 import type {
@@ -9,26 +8,26 @@ import type {
   saveClassOperation,
 } from "../../../domain/office/operations";
 import type { OperationContext } from "../endpoint";
-import { getCollection, parseDocuments } from "../firestore";
+import { getCollection, parseDocument, parseDocuments } from "../firestore";
 import { createRefusal } from "../refusals";
+import { runWithOfficeLock } from "./officeLock";
 
-async function readClasses(transaction: Transaction, facilityId: string): Promise<ClassRoom[]> {
-  const snapshot = await transaction.get(getCollection(facilityId, "classes").orderBy("sortOrder"));
+async function readClasses(facilityId: string): Promise<ClassRoom[]> {
+  const snapshot = await getCollection(facilityId, "classes").orderBy("sortOrder").get();
   return parseDocuments(classRoomSchema, snapshot);
 }
 
 /** Returns `classIds` in class order, without duplicates and without ids that name no class. */
 export async function resolveClassIds(facilityId: string, classIds: string[]): Promise<string[]> {
-  const snapshot = await getCollection(facilityId, "classes").orderBy("sortOrder").select().get();
-  return snapshot.docs.map(({ id }) => id).filter((id) => classIds.includes(id));
+  return (await readClasses(facilityId)).map(({ id }) => id).filter((id) => classIds.includes(id));
 }
 
 export async function saveClass(
   { classId, name, sleepCheckMinutes }: InputOf<typeof saveClassOperation>,
   { facilityId }: OperationContext,
 ): Promise<void> {
-  await getFirestore().runTransaction(async (transaction) => {
-    const classes = await readClasses(transaction, facilityId);
+  await runWithOfficeLock(facilityId, async (transaction) => {
+    const classes = await readClasses(facilityId);
     const storedClass = classes.find(({ id }) => id === classId);
     if (classes.some((other) => other !== storedClass && getNameKey(other.name) === getNameKey(name)))
       throw createRefusal("Another class already has that name.", "name");
@@ -46,30 +45,33 @@ export async function reorderClasses(
   { classIds }: InputOf<typeof reorderClassesOperation>,
   { facilityId }: OperationContext,
 ): Promise<void> {
-  await getFirestore().runTransaction(async (transaction) => {
-    const storedIds = (await readClasses(transaction, facilityId)).map(({ id }) => id);
+  await runWithOfficeLock(facilityId, async (transaction) => {
+    const storedIds = (await readClasses(facilityId)).map(({ id }) => id);
     const orderedIds = new Set([...classIds.filter((id) => storedIds.includes(id)), ...storedIds]);
     for (const [sortOrder, id] of [...orderedIds].entries())
       transaction.update(getCollection(facilityId, "classes").doc(id), { sortOrder });
   });
 }
 
+/** The document moves to `formerClasses`, from which reports take the name for its past records. */
 export async function deleteClass(
   { classId }: InputOf<typeof deleteClassOperation>,
   { facilityId }: OperationContext,
 ): Promise<void> {
-  const queryClassRecord = (collectionName: CollectionName) =>
-    getCollection(facilityId, collectionName).where("classId", "==", classId).limit(1);
-  const hasRegisters = !(await queryClassRecord("attendance").get()).empty;
-  const assignedStaff = await getCollection(facilityId, "staff")
-    .where("classIds", "array-contains", classId)
-    .get();
+  const reference = getCollection(facilityId, "classes").doc(classId);
+  const childrenQuery = getCollection(facilityId, "children")
+    .where("active", "==", true)
+    .where("classId", "==", classId);
+  const staffQuery = getCollection(facilityId, "staff").where("classIds", "array-contains", classId);
 
-  await getFirestore().runTransaction(async (transaction) => {
-    if (hasRegisters || !(await transaction.get(queryClassRecord("children"))).empty)
-      throw createRefusal("This class has children or past registers, so it stays. You can rename it.");
-    for (const { ref } of assignedStaff.docs)
+  await runWithOfficeLock(facilityId, async (transaction) => {
+    const classRoom = parseDocument(classRoomSchema, await transaction.get(reference));
+    if (!classRoom) return;
+    if (!(await childrenQuery.limit(1).get()).empty)
+      throw createRefusal("This class has children. Move or withdraw them first.");
+    for (const { ref } of (await staffQuery.get()).docs)
       transaction.update(ref, { classIds: FieldValue.arrayRemove(classId) });
-    transaction.delete(getCollection(facilityId, "classes").doc(classId));
+    transaction.set(getCollection(facilityId, "formerClasses").doc(classId), classRoom);
+    transaction.delete(reference);
   });
 }

@@ -1,4 +1,3 @@
-import { getFirestore } from "firebase-admin/firestore";
 import { buildDayEnds, type Facility } from "../../../domain/office/facility";
 import type { FacilityInput } from "../../../domain/office/facilityInput";
 import { staffUserSchema } from "../../../domain/office/staff";
@@ -8,6 +7,7 @@ import { prepareFacilityDay } from "../attendance/midnightJob";
 import type { OperationContext } from "../endpoint";
 import { getCollection, getFacilityReference, parseDocuments, readFacility } from "../firestore";
 import { issueAccount } from "./issueAccount";
+import { runWithOfficeLock } from "./officeLock";
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
@@ -37,8 +37,8 @@ export async function createFacility(
     closedDates: [],
     preparedDate: today,
   };
-  await getFirestore().runTransaction(async (transaction) => {
-    const staff = await transaction.get(getCollection(code, "staff").limit(1));
+  await runWithOfficeLock(code, async (transaction) => {
+    const staff = await getCollection(code, "staff").limit(1).get();
     if (!staff.empty) throw new Error(`A facility with code=${code} already exists.`);
     transaction.set(getFacilityReference(code), {
       ...facility,

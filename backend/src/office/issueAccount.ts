@@ -1,4 +1,3 @@
-import { getFirestore } from "firebase-admin/firestore";
 import type { InputOf, issueAccountOperation } from "../../../domain/office/operations";
 import { staffUserSchema, type StaffUser } from "../../../domain/office/staff";
 import { deriveUid, findAccountByLogin, saveAuthAccount } from "../account/authAccounts";
@@ -6,6 +5,7 @@ import { createPasswordDigest, getDigestReference } from "../account/issuedPassw
 import { getCollection, parseDocument } from "../firestore";
 import { createRefusal } from "../refusals";
 import { resolveClassIds } from "./classes";
+import { runWithOfficeLock } from "./officeLock";
 
 async function isGuardianLogin(facilityId: string, loginId: string): Promise<boolean> {
   const account = await findAccountByLogin(facilityId, loginId);
@@ -23,8 +23,8 @@ export async function issueAccount(
   const classIds = await resolveClassIds(facilityId, profile.classIds);
   const isHeldByGuardian = await isGuardianLogin(facilityId, profile.loginId);
 
-  const issuedUser = await getFirestore().runTransaction(async (transaction) => {
-    const holders = await transaction.get(staff.where("loginId", "==", profile.loginId));
+  const issuedUser = await runWithOfficeLock(facilityId, async (transaction) => {
+    const holders = await staff.where("loginId", "==", profile.loginId).get();
     if (isHeldByGuardian || holders.docs.some((holder) => holder.id !== id))
       throw createRefusal("That login ID is taken. Choose another.", "loginId");
     const storedUser = parseDocument(staffUserSchema, await transaction.get(staff.doc(id)));

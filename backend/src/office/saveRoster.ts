@@ -7,6 +7,7 @@ import { splitIntoChunks } from "../../../domain/splitIntoChunks";
 import { getCollection } from "../firestore";
 import { requestNoticeRecount } from "../notices/requestNoticeRecount";
 import { createRefusal } from "../refusals";
+import { writeOfficeLock } from "./officeLock";
 import { planGuardianWrites } from "./planGuardianWrites";
 import { planAttendanceWrites, planBookWrites } from "./planRecordWrites";
 import {
@@ -46,8 +47,11 @@ function reviseChild(
   return { ...child, active: child.active && !hasLeft };
 }
 
+/** A withdrawn child may stay in a class that has since been deleted. */
 async function assertClassesExist(scope: RosterTransaction, revisions: ChildRevision[]): Promise<void> {
-  const classIds = revisions.map(({ after }) => after.classId);
+  const classIds = revisions
+    .filter(({ before, after }) => after.active || after.classId !== before?.classId)
+    .map(({ after }) => after.classId);
   const classesById = await readDocumentsById(scope, "classes", classRoomSchema, classIds);
   if (!classIds.every((classId) => classesById.has(classId)))
     throw createRefusal("That class no longer exists. Choose another.", "classId");
@@ -100,6 +104,8 @@ export async function saveRoster(
         ...(await planBookWrites(scope, revisions)),
         ...(await planAttendanceWrites(scope, revisions, stamp)),
       ]);
+      // A concurrent `deleteClass` must see the children who join its class.
+      writeOfficeLock(scope.transaction, facilityId);
     });
   }
   if (children.length > 0) await requestNoticeRecount(facilityId);

@@ -1,4 +1,4 @@
-import { getFirestore, type DocumentSnapshot } from "firebase-admin/firestore";
+import type { DocumentSnapshot } from "firebase-admin/firestore";
 import type {
   InputOf,
   resetPasswordOperation,
@@ -12,6 +12,7 @@ import type { OperationContext } from "../endpoint";
 import { getCollection, parseDocument, parseDocuments } from "../firestore";
 import { createRefusal } from "../refusals";
 import { resolveClassIds } from "./classes";
+import { runWithOfficeLock } from "./officeLock";
 
 function requireStaffUser(snapshot: DocumentSnapshot): StaffUser {
   const staffUser = parseDocument(staffUserSchema, snapshot);
@@ -27,12 +28,12 @@ function isLastAdmin(staffUser: StaffUser, activeAdmins: StaffUser[]): boolean {
   );
 }
 
-/** The transaction reads every admin, so two admins who remove each other at once conflict. */
+/** Without the lock, two admins who remove each other at once would both succeed. */
 function saveStaffFields(facilityId: string, staffId: string, fields: Partial<StaffUser>): Promise<void> {
   const staff = getCollection(facilityId, "staff");
   const adminQuery = staff.where("role", "==", "admin").where("active", "==", true);
-  return getFirestore().runTransaction(async (transaction) => {
-    const activeAdmins = parseDocuments(staffUserSchema, await transaction.get(adminQuery));
+  return runWithOfficeLock(facilityId, async (transaction) => {
+    const activeAdmins = parseDocuments(staffUserSchema, await adminQuery.get());
     const staffUser = requireStaffUser(await transaction.get(staff.doc(staffId)));
     const removesAdminAccess = fields.role === "staff" || fields.active === false;
     if (removesAdminAccess && isLastAdmin(staffUser, activeAdmins)) {

@@ -69,18 +69,22 @@ export async function readChildrenById(facilityId: string, childIds: string[]): 
 }
 
 export async function readReportContext({ facilityId, now }: OperationContext): Promise<ReportContext> {
-  const [{ timezone, temperatureUnit }, classesSnapshot, staffSnapshot] = await Promise.all([
-    readFacility(facilityId),
-    getCollection(facilityId, "classes").orderBy("sortOrder").get(),
-    getCollection(facilityId, "staff").get(),
-  ]);
+  const [{ timezone, temperatureUnit }, classesSnapshot, formerClassesSnapshot, staffSnapshot] =
+    await Promise.all([
+      readFacility(facilityId),
+      getCollection(facilityId, "classes").orderBy("sortOrder").get(),
+      getCollection(facilityId, "formerClasses").get(),
+      getCollection(facilityId, "staff").get(),
+    ]);
   const staff = parseDocuments(staffUserSchema, staffSnapshot);
   const staffNamesById = new Map(staff.map(({ id, displayName }) => [id, displayName]));
   return {
     timezone,
     temperatureUnit,
     today: getDateInZone(now, timezone),
-    classes: parseDocuments(classRoomSchema, classesSnapshot),
+    classes: [classesSnapshot, formerClassesSnapshot].flatMap((snapshot) =>
+      parseDocuments(classRoomSchema, snapshot),
+    ),
     getStaffName: (staffId) => staffNamesById.get(staffId) ?? "Former staff member",
   };
 }

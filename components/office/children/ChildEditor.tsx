@@ -38,7 +38,7 @@ export function ChildEditor({ childId, stored, onClose }: ChildEditorProps) {
   return (
     <Screen
       title={child?.name ?? "New child"}
-      subtitle={child ? `${getClassNames(child.classId)}${child.active ? "" : " · Withdrawn"}` : undefined}
+      subtitle={child ? (child.active ? getClassNames(child.classId) : "Withdrawn") : undefined}
       footer={
         <>
           <ErrorBanner message={invalidFieldNames && `Not saved yet. Check the ${invalidFieldNames}.`} />

@@ -17,6 +17,7 @@ interface EnrolmentButtonProps {
 export function EnrolmentButton({ child, hasUnsavedChanges, onChanged }: EnrolmentButtonProps) {
   const { id: childId, name, classId } = child;
   const getClassNames = useClassNames();
+  const className = getClassNames(classId);
   const withdrawChild = useOperation(withdrawChildOperation);
   const reenrolChild = useOperation(reenrolChildOperation);
 
@@ -28,10 +29,11 @@ export function EnrolmentButton({ child, hasUnsavedChanges, onChanged }: Enrolme
   };
   const reenrolment = {
     label: "Re-enrol",
-    message: `They return to ${getClassNames(classId)}, with the schedule and guardians shown here.`,
+    message: `They return to ${className}, with the schedule and guardians shown here.`,
     isDestructive: false,
     run: () => reenrolChild({ childId }, `${name} re-enrolled`),
   };
+  const isDisabled = hasUnsavedChanges || (!child.active && className === "");
   const availableAction = child.active ? withdrawal : reenrolment;
   // Held in state, so that the open sheet does not turn into the opposite action when the child's document changes.
   const [pendingAction, setPendingAction] = useState<typeof availableAction | null>(null);
@@ -41,12 +43,14 @@ export function EnrolmentButton({ child, hasUnsavedChanges, onChanged }: Enrolme
       <Button
         label={availableAction.label}
         variant="secondary"
-        disabled={hasUnsavedChanges}
+        disabled={isDisabled}
         onPress={() => setPendingAction(availableAction)}
       />
-      {hasUnsavedChanges && (
+      {isDisabled && (
         <AppText variant="caption" color="secondaryText">
-          Save your changes first.
+          {hasUnsavedChanges
+            ? "Save your changes first."
+            : "Their class was deleted. Choose another and save first."}
         </AppText>
       )}
       {pendingAction && (

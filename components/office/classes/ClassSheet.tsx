@@ -30,7 +30,7 @@ export function ClassSheet({ classRoom, onClose }: { classRoom: ClassRoom | null
 
   const buildDeleteAction = ({ name }: ClassRoom): SheetAction => ({
     label: "Delete class",
-    question: `Delete ${name}? Only a class with no children and no past registers can be deleted.`,
+    question: `Delete ${name}? It must have no children. Its past days stay in the register.`,
     isDestructive: true,
     run: () => deleteClass({ classId }, `${name} deleted`),
   });
