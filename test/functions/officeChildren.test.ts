@@ -57,7 +57,7 @@ test("a sibling shares an existing guardian", async () => {
 });
 
 test("a guardian typed again with the same name and phone is the same person", async () => {
-  await addChild({ guardians: [{ ...NEW_GUARDIAN, name: "Ada Okoye", phone: "+1 (202) 555-0101" }] });
+  await addChild({ guardians: [{ ...NEW_GUARDIAN, name: "Ada Okoye", phone: "(202) 555-0101" }] });
   expect((await office.readDocument("children/dev")).guardianIds).toEqual([office.getUid("ada")]);
 });
 

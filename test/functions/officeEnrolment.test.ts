@@ -111,6 +111,14 @@ test("a last day in the past withdraws the child at once", async () => {
   expect((await office.readDocument("children/ben")).active).toBe(false);
 });
 
+test("a child who is present cannot be given a last day in the past", async () => {
+  await storeArrival("ben");
+  const input = { childId: "ben", leaveDate: addDays(office.today, -1) };
+  await expect(office.callAsAdmin(updateChildOperation, input)).rejects.toMatchObject(
+    buildRefusalMatcher("Ben Ito is here now"),
+  );
+});
+
 test("re-enrolling restores the child, their day and their guardian's links", async () => {
   const readRecords = () =>
     Promise.all([office.readDocument("children/ben"), office.readDay("ben"), office.readGuardian("bo")]);

@@ -1,13 +1,15 @@
 import { childSchema, type Child } from "../../../domain/office/child";
 import { findChildDateProblem, type GuardianInput } from "../../../domain/office/childInput";
 import { guardianSchema } from "../../../domain/office/guardian";
-import { getNameKey, getPhoneKey } from "../../../domain/office/inputs";
+import { getNameKey } from "../../../domain/office/inputs";
 import type { addChildOperation, InputOf, updateChildOperation } from "../../../domain/office/operations";
+import { isSamePhone } from "../../../domain/roster/identity";
 import { getDateInZone } from "../../../domain/time/zonedTime";
 import { deriveUid } from "../account/authAccounts";
 import type { OperationContext } from "../endpoint";
 import { getCollection, parseDocuments, readFacility } from "../firestore";
 import { createAccessError, createRefusal } from "../refusals";
+import { assertNotPresent } from "./enrolment";
 import { requireChild, type GuardianChange } from "./rosterChanges";
 import { saveRoster } from "./saveRoster";
 
@@ -20,9 +22,7 @@ async function resolveGuardian(facilityId: string, input: GuardianInput): Promis
     throw createAccessError(`guardianId=${id} does not belong to facilityId=${facilityId}.`);
   }
   const namesakes = parseDocuments(guardianSchema, await guardians.where("name", "==", name).get());
-  const match = namesakes.find(
-    (other) => phone && other.phone && getPhoneKey(other.phone) === getPhoneKey(phone),
-  );
+  const match = namesakes.find((other) => isSamePhone(other.phone, phone));
   return match ?? { id: deriveUid(facilityId, "guardian", id), name, phone };
 }
 
@@ -35,6 +35,7 @@ async function saveChild(
   if (fields.photoPath && !fields.photoPath.startsWith(`facilities/${facilityId}/`))
     throw createAccessError(`photoPath=${fields.photoPath} is outside facilityId=${facilityId}.`);
   const today = getDateInZone(now, (await readFacility(facilityId)).timezone);
+  if (fields.leaveDate && fields.leaveDate < today) await assertNotPresent(facilityId, childId, today);
   const guardians =
     guardianInputs && (await Promise.all(guardianInputs.map((input) => resolveGuardian(facilityId, input))));
 

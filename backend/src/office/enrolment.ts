@@ -23,19 +23,23 @@ function getWithdrawalFields(child: Child, today: LocalDate): ChildFields {
   return { active: false, leaveDate: hasStarted ? today : null };
 }
 
+/** Classrooms load only active children, so withdrawal would hide a present child's allergies and release rules. */
+export async function assertNotPresent(facilityId: string, childId: string, today: LocalDate): Promise<void> {
+  const dayReference = getCollection(facilityId, "attendance").doc(getChildDayId(childId, today));
+  const day = parseDocument(attendanceDaySchema, await dayReference.get());
+  if (day?.status === "present")
+    throw createRefusal(
+      `${day.childName} is here now. Record the departure first, or set today as the last day.`,
+    );
+}
+
 export async function withdrawChild(
   { childId }: InputOf<typeof withdrawChildOperation>,
   context: OperationContext,
 ): Promise<void> {
   const { facilityId, now } = context;
   const today = getDateInZone(now, (await readFacility(facilityId)).timezone);
-  const dayReference = getCollection(facilityId, "attendance").doc(getChildDayId(childId, today));
-  const day = parseDocument(attendanceDaySchema, await dayReference.get());
-  // Classrooms load only active children, so withdrawal would hide a present child's allergies and release rules.
-  if (day?.status === "present")
-    throw createRefusal(
-      `${day.childName} is here now. Record the departure first, or set today as the last day.`,
-    );
+  await assertNotPresent(facilityId, childId, today);
   await updateChildren(context, [childId], (child) => getWithdrawalFields(child, today));
 }
 
