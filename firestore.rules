@@ -282,13 +282,15 @@ service cloud.firestore {
           && isOptionalCelsius(entry.temperature)
           && isText(entry.note, 2000)
           && isList(entry.photoPaths, 5)
+          && isList(entry.napCorrections, 5000)
           && isDeviceTime(entry.updatedAt)
           && isList(entry.appliedActionIds, 5000);
       }
 
       function isNewDraft(entry) {
         return hasExactKeys(entry, ['id', 'childId', 'classId', 'date', 'status', 'meals', 'naps', 'toilets', 'temperature',
-            'note', 'photoPaths', 'authorId', 'updatedAt', 'sentAt', 'editedAt', 'parentReadAt', 'appliedActionIds'])
+            'note', 'photoPaths', 'napCorrections', 'authorId', 'updatedAt', 'sentAt', 'editedAt', 'parentReadAt',
+            'appliedActionIds'])
           && entry.id == entryId
           && matchesChildDay(entry, entryId)
           && entry.status == 'draft'
@@ -298,7 +300,8 @@ service cloud.firestore {
       }
 
       function changesOnlyRecordAnd(keys) {
-        return changesOnly(keys.concat(['meals', 'naps', 'toilets', 'temperature', 'note', 'photoPaths', 'updatedAt', 'appliedActionIds']));
+        return changesOnly(keys.concat(['meals', 'naps', 'toilets', 'temperature', 'note', 'photoPaths', 'napCorrections',
+          'updatedAt', 'appliedActionIds']));
       }
 
       function isValidTransition(entry, previousStatus) {
@@ -311,7 +314,9 @@ service cloud.firestore {
       allow read: if isAdmin() || isOnClassTeam(resource.data.classId);
       allow read: if resource.data.status in ['sent', 'edited'] && isGuardianOf(resource.data.childId);
       allow create: if isValidOwnEntry(request.resource.data) && isNewDraft(request.resource.data);
-      allow update: if isValidOwnEntry(request.resource.data) && isValidTransition(request.resource.data, resource.data.status);
+      allow update: if isValidOwnEntry(request.resource.data)
+        && isValidTransition(request.resource.data, resource.data.status)
+        && request.resource.data.napCorrections.hasAll(resource.data.get('napCorrections', []));
     }
 
     function isOwnClassRecord(data, documentId) {

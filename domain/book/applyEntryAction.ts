@@ -1,4 +1,5 @@
 import { acceptChange, refuseChange, skipChange, type Outcome } from "../outcome";
+import { findNapCorrection } from "../sleep/napCorrection";
 import { applyEntryChange } from "./applyEntryChange";
 import type { DailyEntry } from "./dailyEntry";
 import type { EntryAction, EntryIntent } from "./entryAction";
@@ -49,6 +50,14 @@ function sendEdit(
   });
 }
 
+function appendNapCorrections(entry: DailyEntry, changedEntry: DailyEntry, action: EntryAction): DailyEntry {
+  const corrections = entry.naps.flatMap((nap) => {
+    const changedNap = changedEntry.naps.find(({ id }) => id === nap.id) ?? null;
+    return findNapCorrection(nap, changedNap, action) ?? [];
+  });
+  return { ...changedEntry, napCorrections: [...entry.napCorrections, ...corrections] };
+}
+
 function applyIntent(entry: DailyEntry, action: EntryAction, isLocked: boolean): EntryOutcome {
   const { intent, at } = action;
   if (intent.type === "send") return sendDraft(entry, at, isLocked);
@@ -56,6 +65,7 @@ function applyIntent(entry: DailyEntry, action: EntryAction, isLocked: boolean):
   if (isLocked || entry.status !== "draft")
     return { status: "late", lateAddition: createLateAddition(action, intent.change) };
   const outcome = applyEntryChange(entry, intent.change);
+  if (outcome.status === "accepted") return acceptChange(appendNapCorrections(entry, outcome.value, action));
   // A change with no effect still has its id recorded, so that it cannot take effect on a later replay.
   return outcome.status === "skipped" ? acceptChange(entry) : outcome;
 }

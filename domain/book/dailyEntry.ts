@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { getChildDayId } from "../collections";
 import { allowMissing, defineList, instantSchema, localDateSchema, type LocalDate } from "../schemas";
+import { napCorrectionSchema } from "../sleep/napCorrection";
 import { entryRecordSchema } from "./entryRecord";
 
 export const dailyEntrySchema = v.object({
@@ -10,6 +11,8 @@ export const dailyEntrySchema = v.object({
   date: localDateSchema,
   status: v.picklist(["draft", "sent", "edited"]),
   ...entryRecordSchema.entries,
+  /** Append-only. */
+  napCorrections: defineList(napCorrectionSchema),
   /** Whoever wrote first. Anyone else changes the entry through Functions. */
   authorId: v.string(),
   updatedAt: allowMissing(instantSchema),
@@ -40,6 +43,7 @@ export function createDailyEntry({ childId, classId, date }: ChildDay, authorId:
     temperature: null,
     note: "",
     photoPaths: [],
+    napCorrections: [],
     authorId,
     updatedAt: null,
     sentAt: null,

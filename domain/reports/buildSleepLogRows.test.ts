@@ -10,6 +10,7 @@ function buildRows(overrides) {
     entries: [],
     lateAdditions: [],
     checks: [],
+    days: [],
     now: getInstant("18:00"),
   };
   return buildSleepLogRows({ ...defaults, getChildName: (childId) => childId, ...overrides }, REPORT_CONTEXT);
@@ -51,6 +52,15 @@ test("consecutive missed checks are one event that counts each of them", () => {
 test("checks stay in the log after their nap is deleted", () => {
   const rows = buildRows({ entries: [buildDailyEntry()], checks: buildChecks("12:45") });
   expect(rows).toMatchObject([{ napText: "Outside any recorded nap", checkCount: 1 }]);
+});
+
+test("a shortened nap's missed checks are listed with who changed it, and when", () => {
+  const nap = buildNap({ start: "12:30", end: null, checkMinutes: 15 });
+  const napCorrections = [{ id: "correction", authorId: "noor", at: getInstant("12:55"), nap }];
+  expect(buildRows({ entries: [buildNapEntry("12:30", "12:40", { napCorrections })] })).toMatchObject([
+    { napText: "12:30 – 12:40 · every 15 min", missedCount: 0 },
+    { napText: "Read “Asleep since 12:30” until Noor Haddad corrected it at 12:55", missedCount: 1 },
+  ]);
 });
 
 test("a nap that was added after the entry was sent is in the log", () => {

@@ -1,11 +1,10 @@
-import type { ChildDay, DailyEntry } from "../book/dailyEntry";
+import type { ChildDay } from "../book/dailyEntry";
 import type { Nap } from "../book/entryRecord";
 import { formatNap } from "../book/entryText";
-import type { LateAddition } from "../book/lateAddition";
 import { groupItems, listGroups } from "../groupItems";
 import { listChildChecks } from "../sleep/childChecks";
 import { SLEEP_POSITION_LABELS, type SleepCheck } from "../sleep/sleepCheck";
-import { buildSleepLog, type NapLog } from "../sleep/sleepLog";
+import { buildSleepLog, type NapLog, type SleepLogDocuments } from "../sleep/sleepLog";
 import { sortByName } from "../text";
 import { formatTimeInZone } from "../time/timeText";
 import { getClassName, sortByClass, type ReportContext } from "./reportContext";
@@ -15,12 +14,9 @@ import type { SleepEvent, SleepLogRow } from "./sleepLogRow";
 /** `nap` is null for checks that belong to no nap. */
 type CheckLog = Omit<NapLog, "nap"> & { nap: Nap | null };
 
-interface SleepLogSources {
+/** `checks` may include some outside `scope`. */
+interface SleepLogSources extends SleepLogDocuments {
   scope: ReportScope;
-  entries: readonly DailyEntry[];
-  lateAdditions: readonly LateAddition[];
-  /** May include checks outside `scope`. */
-  checks: readonly SleepCheck[];
   getChildName(childId: string): string;
   now: Date;
 }
@@ -37,7 +33,7 @@ function listUnmatchedChecks(dayChecks: SleepCheck[], napLogs: NapLog[]): CheckL
     const checks = listChildChecks(dayChecks, childDay.childId, new Date(0)).filter(
       ({ at }) => !matchedTimes.has(at.getTime()),
     );
-    return { ...childDay, nap: null, checks, missedCheckTimes: [] };
+    return { ...childDay, nap: null, correction: null, checks, missedCheckTimes: [] };
   });
 }
 
@@ -66,19 +62,23 @@ function listEvents({ checks, missedCheckTimes }: CheckLog, context: ReportConte
     .map(({ at, ...event }) => event);
 }
 
-function describeNap(nap: Nap | null): string {
+function describeNap({ nap, correction }: CheckLog, context: ReportContext): string {
   if (!nap) return "Outside any recorded nap";
+  if (correction) {
+    const timeText = formatTimeInZone(correction.at, context.timezone);
+    return `Read “${formatNap(nap)}” until ${context.getStaffName(correction.authorId)} corrected it at ${timeText}`;
+  }
   return nap.checkMinutes ? `${formatNap(nap)} · every ${nap.checkMinutes} min` : formatNap(nap);
 }
 
 function buildRow(log: CheckLog, name: string, context: ReportContext): SleepLogRow {
   return {
-    id: [log.childId, log.date, log.nap?.id].join("/"),
+    id: [log.childId, log.date, (log.correction ?? log.nap)?.id].join("/"),
     date: log.date,
     classId: log.classId,
     className: getClassName(context, log.classId),
     name,
-    napText: describeNap(log.nap),
+    napText: describeNap(log, context),
     events: listEvents(log, context),
     checkCount: log.checks.length,
     missedCount: log.missedCheckTimes.length,
@@ -95,6 +95,7 @@ export function buildSleepLogRows(sources: SleepLogSources, context: ReportConte
   const entriesByDate = groupItems(sources.entries, getDate);
   const additionsByDate = groupItems(sources.lateAdditions, getDate);
   const checksByDate = groupItems(sources.checks, getDate);
+  const daysByDate = groupItems(sources.days, getDate);
   const dates = new Set([...entriesByDate.keys(), ...additionsByDate.keys(), ...checksByDate.keys()]);
 
   // `buildSleepLog` compares every nap with every check, so it gets one date at a time.
@@ -104,6 +105,7 @@ export function buildSleepLogRows(sources: SleepLogSources, context: ReportConte
       entries: entriesByDate.get(date) ?? [],
       lateAdditions: additionsByDate.get(date) ?? [],
       checks,
+      days: daysByDate.get(date) ?? [],
       timezone: context.timezone,
       now: sources.now,
     });

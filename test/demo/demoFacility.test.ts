@@ -70,6 +70,7 @@ describe("the seed", () => {
       entries: await findDocuments("dailyEntries", dailyEntrySchema, { date: roster.today }),
       checks: await findDocuments("sleepChecks", sleepCheckSchema, { date: roster.today }),
       lateAdditions: [],
+      days: [],
       timezone: roster.facility.timezone,
       now: roster.now,
     });

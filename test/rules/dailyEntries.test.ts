@@ -1,6 +1,6 @@
 import { deleteDoc, getDoc, getDocs, query, setDoc, updateDoc, where } from "firebase/firestore";
 import { addDays } from "../../domain/time/zonedTime";
-import { buildDailyEntry } from "../builders/book";
+import { buildDailyEntry, buildNap } from "../builders/book";
 import { buildAccessTable, getAccess } from "../support/testClient";
 import { createTestFacility } from "../support/testFacility";
 import { setUpRulesTests } from "./rulesEnvironment";
@@ -28,10 +28,14 @@ const getCreateAccess = (kind, entry) =>
 const getListAccess = (kind, ...filters) =>
   getAccess(getDocs(query(openAs(facility, kind).getCollection("dailyEntries"), ...filters)));
 
-beforeEach(async () => {
+/** Tests share one facility. One that changes more than the entry replaces it afterwards. */
+async function replaceFacility() {
   facility = await createTestFacility();
   entryPath = `dailyEntries/amara_${facility.today}`;
-});
+}
+
+beforeAll(replaceFacility);
+beforeEach(() => facility.deleteDocument(entryPath));
 
 describe("reading", () => {
   test.each(buildAccessTable(...CLASS_TEAM))("%s reading a draft is %s", async (kind, expected) => {
@@ -62,12 +66,6 @@ describe("reading", () => {
 
   test("a guardian cannot list entries that may be drafts", async () => {
     expect(await getListAccess("guardian", where("childId", "==", "amara"))).toBe("refused");
-  });
-
-  test("a guardian who is removed from the child loses access at once", async () => {
-    await storeEntry({ status: "sent" });
-    await facility.mergeDocument("children/amara", { guardianIds: [] });
-    expect(await getReadAccess("guardian")).toBe("refused");
   });
 });
 
@@ -130,6 +128,26 @@ describe("updating", () => {
   ])("from %s, writing %j is %s", async (status, fields, expected) => {
     await storeEntry({ status });
     expect(await getUpdateAccess("owner", fields)).toBe(expected);
+  });
+
+  test.each([
+    [["first", "second"], "allowed"],
+    [["second"], "refused"],
+  ])("replacing the first nap correction with %j is %s", async (ids, expected) => {
+    const buildCorrection = (id) => ({ id, authorId: "noor", at: new Date(0), nap: buildNap({ id: "nap" }) });
+    await storeEntry({ napCorrections: [buildCorrection("first")] });
+    expect(await getUpdateAccess("owner", { napCorrections: ids.map(buildCorrection) })).toBe(expected);
+  });
+});
+
+describe("losing access", () => {
+  beforeEach(() => storeEntry({}));
+  afterEach(replaceFacility);
+
+  test("a guardian who is removed from the child loses access at once", async () => {
+    await storeEntry({ status: "sent" });
+    await facility.mergeDocument("children/amara", { guardianIds: [] });
+    expect(await getReadAccess("guardian")).toBe("refused");
   });
 
   test("the entry locks when its day ends", async () => {

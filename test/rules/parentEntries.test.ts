@@ -27,10 +27,17 @@ function getWriteAccess(kind, overrides = {}) {
   );
 }
 
-beforeEach(async () => {
+beforeAll(async () => {
   facility = await createTestFacility();
   entryPath = `parentEntries/amara_${facility.today}`;
 });
+
+beforeEach(() =>
+  Promise.all([
+    facility.deleteDocument(entryPath),
+    facility.mergeDocument("children/amara", { guardianIds: [facility.getUid("ada")] }),
+  ]),
+);
 
 test.each(buildAccessTable("guardian"))("%s sending a parent entry is %s", async (kind, expected) => {
   expect(await getWriteAccess(kind)).toBe(expected);

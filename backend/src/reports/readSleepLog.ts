@@ -1,3 +1,5 @@
+import * as v from "valibot";
+import { attendanceDaySchema } from "../../../domain/attendance/attendanceDay";
 import { dailyEntrySchema } from "../../../domain/book/dailyEntry";
 import { lateAdditionSchema } from "../../../domain/book/lateAddition";
 import { buildSleepLogRows } from "../../../domain/reports/buildSleepLogRows";
@@ -11,6 +13,8 @@ import { buildReportQuery, readChildrenById, readReportContext, readReportDocume
 /** Each entry yields about 1 KB of checks. This allows a month for 200 children. */
 const MAX_SLEEP_LOG_ENTRIES = 5_000;
 
+const departureSchema = v.pick(attendanceDaySchema, ["id", "date", "departedAt"]);
+
 export async function readSleepLog(
   filter: ReportFilter,
   operationContext: OperationContext,
@@ -18,7 +22,7 @@ export async function readSleepLog(
   const { facilityId, now } = operationContext;
   // A child who changes class takes that day's entry along and leaves the checks behind, so every class's are read.
   const checksFilter = { ...filter, scope: FACILITY_SCOPE };
-  const [entries, lateAdditions, checks, context] = await Promise.all([
+  const [entries, lateAdditions, checks, days, context] = await Promise.all([
     readReportDocuments(
       dailyEntrySchema,
       buildReportQuery(facilityId, "dailyEntries", filter),
@@ -26,6 +30,7 @@ export async function readSleepLog(
     ),
     readReportDocuments(lateAdditionSchema, buildReportQuery(facilityId, "lateAdditions", filter)),
     readReportDocuments(sleepCheckSchema, buildReportQuery(facilityId, "sleepChecks", checksFilter)),
+    readReportDocuments(departureSchema, buildReportQuery(facilityId, "attendance", filter)),
     readReportContext(operationContext),
   ]);
   const observations = checks.documents.flatMap((check) => check.observations);
@@ -38,6 +43,7 @@ export async function readSleepLog(
     entries: entries.documents,
     lateAdditions: lateAdditions.documents,
     checks: checks.documents,
+    days: days.documents,
     getChildName: (childId: string) => childrenById.get(childId)?.name ?? "Former child",
     now,
   };
