@@ -1,4 +1,10 @@
-import { buildDailyEntry, buildEntryAction, buildTestEntryRow } from "../../test/builders/book";
+import {
+  buildChangeIntent,
+  buildDailyEntry,
+  buildEntryAction,
+  buildNap,
+  buildTestEntryRow,
+} from "../../test/builders/book";
 import { createLateAddition } from "./lateAddition";
 
 const action = buildEntryAction();
@@ -21,5 +27,33 @@ test.each([
   expect(buildTestEntryRow({ storedEntries, storedAdditions, queueItems: [committedItem] })).toMatchObject({
     entry: { meals: [] },
     mergedAdditions: [{ id: action.id }],
+  });
+});
+
+describe("what a colleague left unsynced on the device", () => {
+  const nap = buildNap({ end: null });
+  const napAction = buildEntryAction({ authorId: "sam", intent: buildChangeIntent("naps", null, nap) });
+  const napItem = { sequence: 1, action: napAction, sync: { status: "pending" } };
+
+  test("shows if it is a nap", () => {
+    expect(buildTestEntryRow({ colleagueItems: [napItem] })).toMatchObject({
+      record: { naps: [nap] },
+      waitingNapItems: [napItem],
+    });
+  });
+
+  test("does not show if it is a meal", () => {
+    expect(buildTestEntryRow({ colleagueItems: [{ ...napItem, action }] }).record.meals).toEqual([]);
+  });
+
+  test("applies before the user's later changes", () => {
+    const undoAction = buildEntryAction({ intent: buildChangeIntent("naps", nap, null) });
+    const queueItems = [{ ...napItem, sequence: 2, action: undoAction }];
+    expect(buildTestEntryRow({ colleagueItems: [napItem], queueItems }).record.naps).toEqual([]);
+  });
+
+  test("stops waiting once the stored entry holds it", () => {
+    const storedEntries = [buildDailyEntry({ naps: [nap], appliedActionIds: [napAction.id] })];
+    expect(buildTestEntryRow({ colleagueItems: [napItem], storedEntries }).waitingNapItems).toEqual([]);
   });
 });

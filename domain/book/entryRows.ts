@@ -14,10 +14,12 @@ export interface EntryRow extends MergedRecord {
   /** Null when the child has since been withdrawn or moved to another class. */
   child: Child | null;
   day: AttendanceDay;
-  /** The stored entry, or an empty draft, with the user's queued changes applied. */
+  /** The stored entry, or an empty draft, with the user's queued changes and `waitingNapItems` applied. */
   entry: DailyEntry;
   isLocked: boolean;
   unsyncedItems: QueueItem<EntryAction>[];
+  /** Nap changes that a colleague left unsynced on this device. They show, because a sleeping child needs checks. */
+  waitingNapItems: QueueItem<EntryAction>[];
 }
 
 export interface EntrySources {
@@ -26,24 +28,36 @@ export interface EntrySources {
   storedEntries: readonly DailyEntry[];
   storedAdditions: readonly LateAddition[];
   queueItems: readonly QueueItem<EntryAction>[];
+  colleagueItems: readonly QueueItem<EntryAction>[];
+}
+
+function isPendingNapChange({ action: { intent }, sync }: QueueItem<EntryAction>): boolean {
+  return sync.status === "pending" && intent.type === "change" && intent.change.field === "naps";
 }
 
 /** Narrows a class's `sources` to the child and date of `day`. */
 export function selectChildSources(day: AttendanceDay, sources: EntrySources): EntrySources {
+  const targetsDay = ({ action }: QueueItem) => action.documentId === day.id;
   return {
     ...sources,
     storedEntries: sources.storedEntries.filter(({ id }) => id === day.id),
     storedAdditions: sources.storedAdditions.filter(({ childId }) => childId === day.childId),
-    queueItems: sources.queueItems.filter(({ action }) => action.documentId === day.id),
+    queueItems: sources.queueItems.filter(targetsDay),
+    colleagueItems: sources.colleagueItems.filter(targetsDay),
   };
 }
 
 /** A queued action is drawn until a snapshot holds its id, either in the entry or as a late addition. */
 export function buildEntryRow({ name, child, day }: AttendanceRow, childSources: EntrySources): EntryRow {
   const { userId, isLocked, storedEntries, storedAdditions, queueItems } = childSources;
+  const colleagueNapItems = childSources.colleagueItems.filter(isPendingNapChange);
+  const items = [...colleagueNapItems, ...queueItems].sort(
+    (first, second) => first.sequence - second.sequence,
+  );
   const additions = [...storedAdditions];
   let entry = storedEntries[0] ?? createDailyEntry(day, userId);
-  for (const { action } of queueItems) {
+  const storedActionIds = [...entry.appliedActionIds, ...storedAdditions.map(({ id }) => id)];
+  for (const { action } of items) {
     if (additions.some(({ id }) => id === action.id)) continue;
     const outcome = applyEntryAction(entry, action, isLocked);
     if (outcome.status === "accepted") entry = outcome.value;
@@ -56,6 +70,7 @@ export function buildEntryRow({ name, child, day }: AttendanceRow, childSources:
     entry,
     isLocked,
     unsyncedItems: queueItems.filter(isUnsynced),
+    waitingNapItems: colleagueNapItems.filter(({ action }) => !storedActionIds.includes(action.id)),
     ...mergeLateAdditions(entry, additions),
   };
 }

@@ -1,6 +1,8 @@
 import { getInstant } from "../../test/builders/attendance";
 import {
+  buildChangeIntent,
   buildDailyEntry,
+  buildEntryAction,
   buildLateAddition,
   buildNap,
   buildSleepCheck,
@@ -51,4 +53,12 @@ test("a child who falls asleep after their entry was sent is a sleeper", () => {
     storedAdditions: [buildLateAddition({ change })],
   });
   expect(getDueTime([row])).toEqual(getInstant("16:15"));
+});
+
+test("a child whose nap a colleague left unsynced on the device is a sleeper", () => {
+  const intent = buildChangeIntent("naps", null, buildNap({ start: "12:30", end: null }));
+  const colleagueItems = [
+    { action: buildEntryAction({ authorId: "sam", intent }), sync: { status: "pending" } },
+  ];
+  expect(getDueTime([buildTestEntryRow({ colleagueItems })])).toEqual(getInstant("12:45"));
 });

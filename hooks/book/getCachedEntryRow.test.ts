@@ -12,6 +12,7 @@ function getRow(storedEntries) {
     storedEntries,
     storedAdditions: [],
     queueItems: [],
+    colleagueItems: [],
   });
 }
 

@@ -9,10 +9,11 @@ import type { EntryRecord } from "../../domain/book/entryRecord";
 import type { EntryRow } from "../../domain/book/entryRows";
 import { describeEntryChange } from "../../domain/book/entryText";
 import type { Outcome } from "../../domain/outcome";
+import { adoptQueueItems } from "../../stores/adoptQueueItems";
 import { useActionStamp } from "../useQueue";
 
 export function useEntryChanges() {
-  const { queue } = useSession();
+  const { queue, client } = useSession();
   const { temperatureUnit } = useWorkspace().facility;
   const createStamp = useActionStamp();
 
@@ -26,10 +27,13 @@ export function useEntryChanges() {
     /** Queues `change` only if the rule accepts it on `row`, so that the caller can show a refusal at once. */
     function recordChange(row: EntryRow, change: EntryChange): Outcome<EntryRecord> {
       const outcome = applyEntryChange(row.record, change);
-      if (outcome.status === "accepted") enqueueChange(row, change);
+      if (outcome.status !== "accepted") return outcome;
+      // The change was checked against a colleague's unsynced naps, so the server needs those first.
+      if (change.field === "naps") adoptQueueItems(queue, row.waitingNapItems, client.uid);
+      enqueueChange(row, change);
       return outcome;
     }
 
     return { enqueueChange, recordChange };
-  }, [queue, temperatureUnit, createStamp]);
+  }, [queue, client, temperatureUnit, createStamp]);
 }

@@ -18,6 +18,7 @@ export function useEntryRows(classId: string, date: LocalDate): LoadState<EntryR
   const entriesState = useDayDocuments(getDailyEntriesSource(classId, date), date);
   const additionsState = useDayDocuments(getLateAdditionsSource(classId, date), date);
   const queueItems = useQueueItems("dailyEntry");
+  const colleagueItems = useQueueItems("dailyEntry", "colleagueItems");
 
   return useMemo(() => {
     const sourcesState = combineLoadStates(
@@ -29,10 +30,11 @@ export function useEntryRows(classId: string, date: LocalDate): LoadState<EntryR
         storedEntries,
         storedAdditions,
         queueItems,
+        colleagueItems,
       }),
     );
     return combineLoadStates(attendanceState, sourcesState, (rows, sources) =>
       rows.map((row) => getCachedEntryRow(row, sources)),
     );
-  }, [userId, isLocked, attendanceState, entriesState, additionsState, queueItems]);
+  }, [userId, isLocked, attendanceState, entriesState, additionsState, queueItems, colleagueItems]);
 }

@@ -4,6 +4,7 @@ import { createEntryAction } from "../../domain/book/entryAction";
 import type { EntryRow } from "../../domain/book/entryRows";
 import { buildSendIntent, UNSAVED_CHANGE_MESSAGE } from "../../domain/book/sendRules";
 import { replayAction } from "../../lib/queue/replayAction";
+import { adoptQueueItems } from "../../stores/adoptQueueItems";
 import { waitForLane } from "../../stores/waitForLane";
 import { useActionStamp } from "../useQueue";
 
@@ -18,6 +19,7 @@ export function useEntrySender(): (row: EntryRow) => Promise<string | null> {
   const createStamp = useActionStamp();
 
   return async function sendEntry(row) {
+    adoptQueueItems(session.queue, row.waitingNapItems, session.client.uid);
     const action = createEntryAction(createStamp(), row.day, buildSendIntent(row));
     const laneResult = await waitForLane(session, action);
     if (laneResult === "refused") return UNSAVED_CHANGE_MESSAGE;

@@ -93,6 +93,14 @@ export function buildTestEntryRow(sources = {}, dayOverrides = {}) {
   const day = buildAttendanceDay({ status: "present", ...dayOverrides });
   return buildEntryRow(
     { name: day.childName, child: null, day },
-    { userId: "noor", isLocked: false, storedEntries: [], storedAdditions: [], queueItems: [], ...sources },
+    {
+      userId: "noor",
+      isLocked: false,
+      storedEntries: [],
+      storedAdditions: [],
+      queueItems: [],
+      colleagueItems: [],
+      ...sources,
+    },
   );
 }

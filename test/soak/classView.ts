@@ -92,6 +92,7 @@ export async function buildClassView(inputs: ViewInputs, facility: Facility, dat
     storedEntries,
     storedAdditions,
     queueItems: selectItems("dailyEntry"),
+    colleagueItems: [],
   };
   return {
     user,
