@@ -20,7 +20,9 @@ export function WelcomeLayout({ children }: { children: ReactNode }) {
               <AppText role="heading" variant="display" color="onSolid">
                 Plumlet
               </AppText>
-              <AppText color="onSolid">The day’s care, in one place</AppText>
+              <AppText color="onSolid" style={styles.tagline}>
+                The day’s care, in one place
+              </AppText>
             </Column>
             {children}
           </FormScrollView>
@@ -41,5 +43,6 @@ const styles = StyleSheet.create({
     gap: SPACING.large,
     padding: 20,
   },
+  tagline: { textAlign: "center" },
   brand: { alignItems: "center" },
 });

@@ -1,6 +1,7 @@
 import Clock from "lucide-react-native/icons/clock";
 import Pencil from "lucide-react-native/icons/pencil";
 import { Fragment } from "react";
+import { StyleSheet } from "react-native";
 import { getAttendedMinutes, listVisits, type AttendanceDay } from "../../domain/attendance/attendanceDay";
 import { formatDuration, formatTimeInZone } from "../../domain/time/timeText";
 import { AppText } from "../ui/AppText";
@@ -34,7 +35,7 @@ export function TimesCard({ day, timezone, onEdit }: TimesCardProps) {
         aria-label={`Edit ${event.toLowerCase()}${visitName}: ${text}`}
         onPress={() => onEdit(visitIndex, event)}
         trailing={
-          <Row gap="medium">
+          <Row gap="medium" style={styles.time}>
             <AppText variant={instant ? "heading" : "body"} color={instant ? "text" : "secondaryText"}>
               {text}
             </AppText>
@@ -75,3 +76,5 @@ export function TimesCard({ day, timezone, onEdit }: TimesCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ time: { maxWidth: "50%" } });

@@ -105,7 +105,7 @@ export const PostCard = memo(function PostCard({
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { width: "100%", maxWidth: LAYOUT.readableWidth, alignSelf: "center", marginBottom: SPACING.medium },
   unsynced: { borderWidth: 2, borderStyle: "dashed", borderColor: colors.strongBorder },
-  author: { flexGrow: 1, flexBasis: 80 },
+  author: { flexGrow: 1 },
   footer: {
     justifyContent: "space-between",
     alignContent: "center",

@@ -1,6 +1,7 @@
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Lock from "lucide-react-native/icons/lock";
 import Pencil from "lucide-react-native/icons/pencil";
+import { StyleSheet } from "react-native";
 import { MESSAGES } from "../../constants/messages";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
@@ -56,8 +57,8 @@ export function EntryFooter({ row, mode }: { row: EntryRow; mode: EntryMode }) {
   if (mode.isEditable) return <DraftFooter row={row} onSaved={mode.pauseEdit} />;
   const hasEditLeft = row.entry.status === "sent" && !row.isLocked;
   return (
-    <Row>
-      <Column gap="none" fills>
+    <Row wraps>
+      <Column gap="none" style={styles.status}>
         <DeliveryStatus row={row} />
       </Column>
       {hasEditLeft ? (
@@ -68,3 +69,5 @@ export function EntryFooter({ row, mode }: { row: EntryRow; mode: EntryMode }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ status: { flexGrow: 1, flexBasis: 160 } });

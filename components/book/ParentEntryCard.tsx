@@ -1,5 +1,5 @@
 import House from "lucide-react-native/icons/house";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { EntryRow } from "../../domain/book/entryRows";
 import { getHomeSleepMinutes, type ParentEntry } from "../../domain/book/parentEntry";
@@ -12,10 +12,13 @@ import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Stack";
 
+const MIN_FACT_WIDTH = 84;
+
 function HomeFact({ label, value, detail }: { label: string; value: string | null; detail?: string | null }) {
+  const flexBasis = MIN_FACT_WIDTH * useWindowDimensions().fontScale;
   if (!value) return null;
   return (
-    <Column gap="none" style={styles.fact}>
+    <Column gap="none" style={[styles.fact, { flexBasis }]}>
       <AppText variant="label" color="secondaryText">
         {label}
       </AppText>
@@ -93,5 +96,5 @@ export function ParentEntryCard({ row }: { row: EntryRow }) {
 
 const styles = StyleSheet.create({
   facts: { alignItems: "flex-start" },
-  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
+  fact: { flexGrow: 1, flexShrink: 1 },
 });

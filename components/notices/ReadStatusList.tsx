@@ -26,7 +26,7 @@ export function ReadStatusList({ rows, header, onExpand }: ReadStatusListProps) 
     switch (row.type) {
       case "heading":
         return (
-          <Row style={styles.heading}>
+          <Row wraps style={styles.heading}>
             <AppText variant="label" color="secondaryText" role="heading" aria-level={2}>
               {row.title}
             </AppText>

@@ -35,5 +35,5 @@ export const RoomActions = memo(function RoomActions({ classId }: { classId: str
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.medium, paddingBottom: SPACING.tiny },
-  action: { flexGrow: 1, flexBasis: 0, paddingVertical: SPACING.small },
+  action: { flexGrow: 1, paddingVertical: SPACING.small },
 });

@@ -60,13 +60,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { alignItems: "stretch", gap: 5 },
   pill: {
     flexGrow: 1,
+    // A browser reports no `fontScale`. There, this keeps a pill as wide as its longest word.
+    minWidth: "auto",
     alignItems: "center",
     minHeight: LAYOUT.touchTarget,
     paddingVertical: 5,
     borderRadius: RADIUS.input,
     backgroundColor: colors.headerPill,
   },
-  centered: { justifyContent: "center", paddingHorizontal: SPACING.small },
+  centered: { minWidth: 0, justifyContent: "center", paddingHorizontal: SPACING.small },
   selected: { backgroundColor: colors.headerHighlight },
   label: { textAlign: "center", fontWeight: "600" },
 }));

@@ -95,6 +95,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   activeFace: { borderColor: colors.primary },
   // TalkBack skips a view whose opacity is 0.
-  overlay: { position: "absolute", width: "100%", height: "100%", opacity: 0.01 },
+  overlay: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    opacity: Platform.OS === "android" ? 0.01 : 0,
+  },
   wheelItem: { color: colors.text },
 }));

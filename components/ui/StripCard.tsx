@@ -23,7 +23,7 @@ export function StripCard({ tone, icon, label, age, style, children, ...viewProp
     <View {...viewProps} style={[styles.card, style]}>
       <Row style={[styles.strip, { backgroundColor: tones[tone].solid }]}>
         <Icon glyph={icon} size={16} color="onSolid" />
-        <AppText variant="label" color="onSolid" numberOfLines={2} style={styles.label}>
+        <AppText variant="label" color="onSolid" numberOfLines={3} style={styles.label}>
           {label}
         </AppText>
         <AppText variant="badge" color="onSolid">
