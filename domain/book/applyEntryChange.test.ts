@@ -91,6 +91,13 @@ describe("naps", () => {
       expect(outcome.value.naps).toEqual([{ ...colleagueNap, end: "13:40" }]);
     });
 
+    test("stay apart when one had ended before the other began", () => {
+      const earlierNap = buildNap({ start: "12:26", end: null });
+      const endedNap = { ...earlierNap, end: "12:29" };
+      const outcome = applyChange({ naps: [colleagueNap] }, "naps", earlierNap, endedNap);
+      expect(outcome.value.naps).toEqual([endedNap, colleagueNap]);
+    });
+
     test("survive the second teacher's undo", () => {
       expect(applyChange({ naps: [colleagueNap] }, "naps", ownNap, null).status).toBe("skipped");
     });
@@ -101,6 +108,12 @@ describe("naps", () => {
     ])("and ended at 14:00 and %s leave the second end %s", (end, expected) => {
       expect(applyChange({ naps: [nap] }, "naps", ownNap, { ...ownNap, end }).status).toBe(expected);
     });
+  });
+
+  test("a morning nap that syncs after a colleague's afternoon nap is stored by its end", () => {
+    const morningNap = buildNap({ start: "09:30", end: null });
+    const endedNap = { ...morningNap, end: "10:15" };
+    expect(applyChange({ naps: [nap] }, "naps", morningNap, endedNap).value.naps).toEqual([endedNap, nap]);
   });
 
   test("two teachers who wake one child within minutes do not conflict", () => {

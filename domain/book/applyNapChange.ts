@@ -44,7 +44,9 @@ function storeNap(naps: readonly Nap[], before: Nap | null, after: Nap): Outcome
 }
 
 function endNap(naps: readonly Nap[], openNap: Nap, end: TimeOfDay): Outcome<Nap[]> {
-  const nap = findStoredNap(naps, openNap) ?? openNap;
+  const nap = findStoredNap(naps, openNap);
+  // A start that synced after a colleague's later nap was refused or taken for a duplicate. With its end, it fits.
+  if (!nap || (nap.id !== openNap.id && end < nap.start)) return storeNap(naps, null, { ...openNap, end });
   if (nap.end !== null && isWithinTolerance(nap.end, end)) return skipChange();
   return storeNap(naps, { ...nap, end: null }, { ...nap, end });
 }

@@ -182,11 +182,11 @@ test("two devices logging the same room, one of them offline, lose nothing", asy
 
   await offlineRoom.saveRound();
   await offlineRoom.startNapForEveryone();
-  await offlineRoom.device.getButton("End nap for Amara Okoye").click();
   await onlineRoom.startLunch("Lentil stew");
   await onlineRoom.saveRound();
   await onlineRoom.startNapForEveryone();
   await expectEntries(facility, () => ({ naps: [{ end: null }] }));
+  await offlineRoom.device.getButton("End nap for Amara Okoye").click();
   await offlineRoom.device.setOffline(false);
 
   await expect.poll(() => offlineRoom.device.countUnsyncedActions(), { timeout: 45_000 }).toBe(0);
