@@ -5,10 +5,12 @@ import { MealChoiceCard, type MealChoice } from "../../components/room/MealChoic
 import { MenuCard } from "../../components/room/MenuCard";
 import { RoomList } from "../../components/room/RoomList";
 import { RoundButton } from "../../components/room/RoundButton";
+import { Banner } from "../../components/ui/Banner";
 import { Screen } from "../../components/ui/Screen";
 import type { EntryRow } from "../../domain/book/entryRows";
-import { formatMealItem, suggestMealName } from "../../domain/room/roomMeal";
+import { formatMealItem, isMealLogged, suggestMealName } from "../../domain/room/roomMeal";
 import { defineText } from "../../domain/schemas";
+import { formatCount } from "../../domain/text";
 import { useChangeBatch, type RowChange } from "../../hooks/book/useChangeBatch";
 import { useRowFactory } from "../../hooks/book/useRowFactory";
 import { useChildChoices } from "../../hooks/room/useChildChoices";
@@ -35,7 +37,10 @@ export function RoomMealScreen({ route }: StackScreenProps<"RoomMeal">) {
     defaultValues: { menu: "" },
     onSubmit: saveMeal,
   });
-  const getAmount = (row: EntryRow) => amounts.getChoice(row) ?? "all";
+  // While the screen closes, the meal that it has just saved must not read as a repeat.
+  const loggedRows = isFinished ? [] : rows.filter(({ record }) => isMealLogged(record.meals, mealName));
+  const getAmount = (row: EntryRow) =>
+    amounts.getChoice(row) ?? (loggedRows.includes(row) ? "excluded" : "all");
 
   function saveMeal({ menu }: { menu: string }): void {
     const item = formatMealItem(mealName, menu);
@@ -66,6 +71,13 @@ export function RoomMealScreen({ route }: StackScreenProps<"RoomMeal">) {
         )
       }
     >
+      {loggedRows.length > 0 && (
+        <Banner
+          isInset
+          tone="warning"
+          message={`${mealName} is already logged for ${formatCount(loggedRows.length, "child", "children")}. Switch a child on to log it again.`}
+        />
+      )}
       <RoomList
         state={rowsState}
         header={

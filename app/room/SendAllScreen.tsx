@@ -11,6 +11,7 @@ import { Screen } from "../../components/ui/Screen";
 import { Toggle } from "../../components/ui/Toggle";
 import { MESSAGES } from "../../constants/messages";
 import { summarizeRecord } from "../../domain/book/entryText";
+import { describeRepeatedMeal } from "../../domain/room/roomMeal";
 import { reviewDrafts, type ReviewedDraft } from "../../domain/room/sendReview";
 import { formatCount } from "../../domain/text";
 import { useEntryRows } from "../../hooks/book/useEntryRows";
@@ -65,7 +66,16 @@ export function SendAllScreen({ navigation, route }: StackScreenProps<"SendAll">
           onChange={(value) => inclusions.setChoice(draft, value)}
         />
       );
-      return <RoomChildCard row={draft} detail={summarizeRecord(draft.record)} control={toggle} />;
+      const warning = describeRepeatedMeal(draft.record.meals);
+      return (
+        <RoomChildCard row={draft} detail={summarizeRecord(draft.record)} control={toggle}>
+          {warning !== null && (
+            <AppText variant="captionStrong" tone="warning">
+              {warning}
+            </AppText>
+          )}
+        </RoomChildCard>
+      );
     }
     const openEntry = () =>
       navigation.navigate("ChildDayEntry", { classId, date, childId: draft.day.childId });

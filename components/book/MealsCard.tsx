@@ -5,9 +5,11 @@ import * as v from "valibot";
 import { mealSchema, type Meal } from "../../domain/book/entryRecord";
 import type { EntryRow } from "../../domain/book/entryRows";
 import { MEAL_AMOUNT_LABELS } from "../../domain/book/entryText";
+import { describeRepeatedMeal } from "../../domain/room/roomMeal";
 import { useEntryChanges } from "../../hooks/book/useEntryChanges";
 import { useRowFactory } from "../../hooks/book/useRowFactory";
 import { AllergyBadge } from "../safety/AllergyBadge";
+import { AppText } from "../ui/AppText";
 import { Field } from "../ui/Field";
 import { FormTextField } from "../ui/FormTextField";
 import { RadioGroup } from "../ui/RadioGroup";
@@ -76,6 +78,7 @@ export function MealsCard({ row, record, isEditable }: RecordCardProps) {
   const { recordChange } = useEntryChanges();
   const { createMeal } = useRowFactory();
   const [edit, setEdit] = useState<RowEdit<Meal> | null>(null);
+  const warning = isEditable ? describeRepeatedMeal(record.meals) : null;
   return (
     <SectionCard
       title="Meals"
@@ -104,6 +107,11 @@ export function MealsCard({ row, record, isEditable }: RecordCardProps) {
           }
         />
       ))}
+      {warning !== null && (
+        <AppText variant="captionStrong" tone="warning">
+          {warning}
+        </AppText>
+      )}
       {edit && <MealSheet {...edit} row={row} onClose={() => setEdit(null)} />}
     </SectionCard>
   );

@@ -2,7 +2,7 @@ import { memo } from "react";
 import type { Meal } from "../../domain/book/entryRecord";
 import type { EntryRow } from "../../domain/book/entryRows";
 import { formatMeal } from "../../domain/book/entryText";
-import { parseMealItem, type MealName } from "../../domain/room/roomMeal";
+import { selectMealsByName, type MealName } from "../../domain/room/roomMeal";
 import { MEAL_AMOUNT_OPTIONS } from "../book/entryOptions";
 import { AllergyBadge } from "../safety/AllergyBadge";
 import { RadioGroup } from "../ui/RadioGroup";
@@ -16,7 +16,7 @@ interface MealChoiceCardProps {
   row: EntryRow;
   mealName: MealName;
   choice: MealChoice;
-  onChange(row: EntryRow, choice: MealChoice | undefined): void;
+  onChange(row: EntryRow, choice: MealChoice): void;
 }
 
 export const MealChoiceCard = memo(function MealChoiceCard({
@@ -25,19 +25,20 @@ export const MealChoiceCard = memo(function MealChoiceCard({
   choice,
   onChange,
 }: MealChoiceCardProps) {
-  const loggedMeal = row.record.meals.find(({ item }) => parseMealItem(item).mealName === mealName);
+  const loggedMeal = selectMealsByName(row.record.meals, mealName).at(-1);
   const isExcluded = choice === "excluded";
+  const exclusionText = isExcluded ? "Left out of this meal" : null;
   return (
     <RoomChildCard
       addsRow
       row={row}
       badge={<AllergyBadge allergies={row.child?.allergies} />}
-      detail={isExcluded ? "Left out of this meal" : loggedMeal && `Already has ${formatMeal(loggedMeal)}`}
+      detail={loggedMeal ? `Already has ${formatMeal(loggedMeal)}` : exclusionText}
       control={
         <Toggle
           label={`Include ${row.name}`}
           value={!isExcluded}
-          onChange={(isIncluded) => onChange(row, isIncluded ? undefined : "excluded")}
+          onChange={(isIncluded) => onChange(row, isIncluded ? "all" : "excluded")}
         />
       }
     >

@@ -1,4 +1,12 @@
-import { formatMealItem, parseMealItem, selectRecentMenus, suggestMealName } from "./roomMeal";
+import { buildMeal } from "../../test/builders/book";
+import {
+  describeRepeatedMeal,
+  formatMealItem,
+  isMealLogged,
+  parseMealItem,
+  selectRecentMenus,
+  suggestMealName,
+} from "./roomMeal";
 
 test.each([
   ["08:15", "Breakfast"],
@@ -23,4 +31,24 @@ test("an item with no meal name is all menu", () => {
 
 test("a menu is offered once, in its newest spelling", () => {
   expect(selectRecentMenus(["Lentil stew", "Pasta", "lentil stew"])).toEqual(["Lentil stew", "Pasta"]);
+});
+
+const buildMeals = (...items) => items.map((item) => buildMeal({ item }));
+
+test.each([
+  ["Lunch · Pasta", true],
+  ["lunch, pasta", true],
+  ["Lunch", true],
+  ["Lunchbox apple", false],
+  ["Breakfast · Toast", false],
+])("after %j, lunch being logged is %s", (item, expected) => {
+  expect(isMealLogged(buildMeals(item), "Lunch")).toBe(expected);
+});
+
+test.each([
+  [["Lunch · Pasta", "Lunch · Stew"], "Lunch is logged more than once."],
+  [["Snack · Apple", "Lunch · Pasta", "Snack · Pear"], null],
+  [["Bottle", "Bottle"], null],
+])("the warning for %j is %j", (items, expected) => {
+  expect(describeRepeatedMeal(buildMeals(...items))).toBe(expected);
 });

@@ -1,9 +1,10 @@
+import type { Meal } from "../book/entryRecord";
 import type { TimeOfDay } from "../schemas";
 
 export const MEAL_NAMES = ["Breakfast", "Snack", "Lunch", "Supper"] as const;
 export type MealName = (typeof MEAL_NAMES)[number];
 
-const SEPARATOR = " · ";
+const MEAL_ITEM_PATTERN = /^(\w+)\s*(?:[·,:–-]\s*(.+))?$/;
 const MAX_RECENT_MENU_COUNT = 12;
 
 export function suggestMealName(time: TimeOfDay): MealName {
@@ -14,13 +15,31 @@ export function suggestMealName(time: TimeOfDay): MealName {
 
 /** The `item` of a meal row, such as "Lunch · Lentil stew". */
 export function formatMealItem(mealName: MealName, menu: string): string {
-  return `${mealName}${SEPARATOR}${menu}`;
+  return `${mealName} · ${menu}`;
 }
 
-/** The reverse of `formatMealItem`. An item typed into one child's entry has no meal name. */
+/** The reverse of `formatMealItem`. It also reads items typed into one child's entry, such as "lunch, stew". */
 export function parseMealItem(item: string): { mealName: MealName | null; menu: string } {
-  const mealName = MEAL_NAMES.find((name) => item.startsWith(name + SEPARATOR)) ?? null;
-  return { mealName, menu: mealName ? item.slice(mealName.length + SEPARATOR.length) : item };
+  const [, firstWord = "", menu = item] = MEAL_ITEM_PATTERN.exec(item) ?? [];
+  const mealName = MEAL_NAMES.find((name) => name.toLowerCase() === firstWord.toLowerCase());
+  return mealName ? { mealName, menu } : { mealName: null, menu: item };
+}
+
+export function selectMealsByName(meals: readonly Meal[], mealName: MealName): Meal[] {
+  return meals.filter(({ item }) => parseMealItem(item).mealName === mealName);
+}
+
+/** Whether another `mealName` would repeat one of `meals`. Only snacks are served more than once a day. */
+export function isMealLogged(meals: readonly Meal[], mealName: MealName): boolean {
+  return mealName !== "Snack" && selectMealsByName(meals, mealName).length > 0;
+}
+
+/** A warning for a meal that two teachers logged before seeing each other's row. Null when there is none. */
+export function describeRepeatedMeal(meals: readonly Meal[]): string | null {
+  const repeatedName = meals
+    .map(({ item }) => parseMealItem(item).mealName)
+    .find((mealName, index) => mealName && isMealLogged(meals.slice(0, index), mealName));
+  return repeatedName ? `${repeatedName} is logged more than once.` : null;
 }
 
 /** The first few distinct `menus`, whatever their case. Pass the newest first. */
