@@ -1,10 +1,9 @@
 import Moon from "lucide-react-native/icons/moon";
 import { useState } from "react";
-import * as v from "valibot";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import type { Nap } from "../../domain/book/entryRecord";
 import { formatNap, formatNapDuration } from "../../domain/book/entryText";
-import { formatTime, typedTimeSchema } from "../../domain/time/timeText";
+import { napFormSchema } from "../../domain/book/napForm";
 import { useRowFactory } from "../../hooks/book/useRowFactory";
 import { useStaffNames } from "../../hooks/useStaffNames";
 import { NapButton } from "../sleep/NapButton";
@@ -13,22 +12,13 @@ import { ChangeSheet, type RowEdit, type RowSheetProps } from "./ChangeSheet";
 import { EntryLine } from "./EntryLine";
 import { SectionCard, type RecordCardProps } from "./SectionCard";
 
-const napFormSchema = v.object({
-  start: typedTimeSchema,
-  end: v.pipe(
-    v.string(),
-    v.transform((text) => text.trim() || null),
-    v.nullable(typedTimeSchema),
-  ),
-});
-
 function NapSheet({ before, initial, ...sheetProps }: RowSheetProps<Nap>) {
   return (
     <ChangeSheet
       {...sheetProps}
       subject="Nap"
       schema={napFormSchema}
-      defaultValues={{ start: formatTime(initial.start), end: formatTime(initial.end ?? "") }}
+      defaultValues={{ start: initial.start, end: initial.end ?? "" }}
       refusalField="end"
       buildChange={(values) => ({ field: "naps", before, after: { ...initial, ...values } })}
       removal={before && { field: "naps", before, after: null }}
