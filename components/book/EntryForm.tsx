@@ -39,10 +39,11 @@ function ChildSummary({ row: { day } }: { row: EntryRow }) {
   );
 }
 
-function WaitingChangesBanner({ entryId }: { entryId: string }) {
-  const item = useQueueItems("dailyEntry", "colleagueItems").find(
-    ({ action }) => action.documentId === entryId,
+function WaitingChangesBanner({ row: { entry, waitingNapItems } }: { row: EntryRow }) {
+  const unappliedItem = useQueueItems("dailyEntry", "colleagueItems").find(
+    ({ action }) => action.documentId === entry.id && !entry.appliedActionIds.includes(action.id),
   );
+  const item = unappliedItem ?? waitingNapItems[0];
   const getStaffName = useStaffNames(item ? [item.action.authorId] : []);
   if (!item) return null;
   const message = `${getStaffName(item.action.authorId)} left changes to this entry on this device. They sync when that person signs in here.`;
@@ -55,7 +56,7 @@ export function EntryForm({ row, isEditable }: { row: EntryRow; isEditable: bool
   return (
     <ScrollContent isWide>
       <ChildSummary row={row} />
-      <WaitingChangesBanner entryId={row.entry.id} />
+      <WaitingChangesBanner row={row} />
       <ParentEntryCard row={row} />
       <Row wraps gap="medium" style={styles.cards}>
         <MealsCard {...cardProps} />
