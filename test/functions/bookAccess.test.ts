@@ -13,11 +13,15 @@ let facility;
 let entryId;
 let sentAt;
 
-beforeEach(async () => {
+beforeAll(async () => {
   facility = await createTestFacility();
   entryId = `amara_${facility.today}`;
   sentAt = facility.getInstant("07:20");
 });
+
+beforeEach(() =>
+  Promise.all(["dailyEntries", "parentEntries"].map((name) => facility.deleteDocument(`${name}/${entryId}`))),
+);
 
 afterEach(closeClients);
 
