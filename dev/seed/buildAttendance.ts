@@ -8,7 +8,6 @@ import { ARRIVE, DEMO_HOUR, MISSING_DEPARTURE_CHILD_ID, MORNING_EVENTS_BY_CHILD_
 import { addMinutes, createStamp, listTeacherIds, requireAccepted, type DemoRoster } from "./demoRoster";
 import { createRandom } from "./random";
 
-const HISTORY_DAY_COUNT = 14;
 const ABSENCE_PROBABILITY = 0.06;
 const ABSENCE_REASONS = ["cold", "fever", "upset stomach", "doctor’s visit", "day with family"];
 
@@ -66,10 +65,8 @@ function buildDay(roster: DemoRoster, child: Child, date: LocalDate): Attendance
   return day;
 }
 
-/** Every child's day for today and the two weeks before it. */
-export function buildAttendance(roster: DemoRoster): AttendanceDay[] {
-  const dates = Array.from({ length: HISTORY_DAY_COUNT + 1 }, (_, daysAgo) =>
-    addDays(roster.today, -daysAgo),
-  );
+/** Every child's day for today and the `historyDayCount` days before it. */
+export function buildAttendance(roster: DemoRoster, historyDayCount: number): AttendanceDay[] {
+  const dates = Array.from({ length: historyDayCount + 1 }, (_, daysAgo) => addDays(roster.today, -daysAgo));
   return dates.flatMap((date) => roster.children.map((child) => buildDay(roster, child, date)));
 }

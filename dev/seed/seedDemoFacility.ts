@@ -15,8 +15,14 @@ import { buildSleepChecks } from "./buildSleepChecks";
 import { DEMO_FACILITY_CODE, DEMO_PASSWORD } from "./demoPeople";
 import { getPastInstant, type DemoRoster } from "./demoRoster";
 
+const DEFAULT_HISTORY_DAY_COUNT = 14;
+
 /** Writes the demo facility to the emulators, in a time zone where `now` is mid-morning. */
-export async function seedDemoFacility(now: Date, facilityCode = DEMO_FACILITY_CODE): Promise<DemoRoster> {
+export async function seedDemoFacility(
+  now: Date,
+  facilityCode = DEMO_FACILITY_CODE,
+  historyDayCount = DEFAULT_HISTORY_DAY_COUNT,
+): Promise<DemoRoster> {
   async function writeDocuments(collectionName: CollectionName, documents: { id: string }[]): Promise<void> {
     const batch = getFirestore().batch();
     for (const document of documents)
@@ -26,7 +32,7 @@ export async function seedDemoFacility(now: Date, facilityCode = DEMO_FACILITY_C
 
   connectAdminToEmulators();
   const roster = await buildRoster(facilityCode, now);
-  const days = buildAttendance(roster);
+  const days = buildAttendance(roster, historyDayCount);
   const entries = await buildDailyEntries(roster, days);
   const notices = await buildNotices(roster);
 
