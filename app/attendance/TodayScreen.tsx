@@ -24,7 +24,7 @@ import { getLoadedData } from "../../stores/loadState";
 import { createLazyScreen } from "../navigation/lazyScreen";
 import type { TabScreenProps } from "../navigation/routeTypes";
 
-const TodayBanners = createLazyScreen((chunk) => chunk.TodayBanners, { drawsPlaceholder: false });
+const TodayBanners = createLazyScreen((chunk) => chunk.TodayBanners, { loadsInBackground: true });
 
 interface ClassDayProps {
   classRoom: ClassRoom;

@@ -5,7 +5,6 @@ import { useSession } from "../../contexts/SessionContext";
 import { useWorkspace } from "../../contexts/WorkspaceContext";
 import { addDays } from "../../domain/time/zonedTime";
 import { useActiveTheme } from "../../hooks/useActiveTheme";
-import { useHasElapsed } from "../../hooks/useHasElapsed";
 import { useToday } from "../../hooks/useNow";
 import { useSelectedClass } from "../../hooks/useSelectedClass";
 import { ClassPickerScreen } from "../account/ClassPickerScreen";
@@ -16,19 +15,12 @@ import { STACK_ROUTES } from "./stackRoutes";
 import { TabNavigator } from "./TabNavigator";
 import { TAB_ROUTES } from "./tabRoutes";
 
-/** Long enough for Today to draw first. */
-const PRELOAD_DELAY_MS = 500;
-
 const Stack = createNativeStackNavigator<StackParamList>();
 
+/** Their chunk holds every other screen, so that each opens at once and without a connection. */
 const BackgroundTasks = createLazyScreen((chunk) => chunk.BackgroundTasks, {
-  drawsPlaceholder: false,
+  loadsInBackground: true,
 });
-
-/** Mounting them also loads every other screen, so that each opens at once and without a connection. */
-function DelayedBackgroundTasks() {
-  return useHasElapsed(PRELOAD_DELAY_MS) ? <BackgroundTasks /> : null;
-}
 
 function getPathsByName(routes: { name: string; path: string }[]): Record<string, string> {
   return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
@@ -80,7 +72,7 @@ export function RootNavigator() {
           ),
         )}
       </Stack.Navigator>
-      <DelayedBackgroundTasks />
+      <BackgroundTasks />
     </NavigationContainer>
   );
 }

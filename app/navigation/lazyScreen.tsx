@@ -6,6 +6,9 @@ import { EmptyState } from "../../components/ui/EmptyState";
 import { Spinner } from "../../components/ui/Spinner";
 import { MESSAGES } from "../../constants/messages";
 
+/** Long enough for Today to draw first. */
+const BACKGROUND_LOAD_DELAY_MS = 500;
+
 export type LazyChunk = typeof import("./lazyChunk");
 
 const useChunkStore = create<{ chunk: LazyChunk | null; hasFailed: boolean }>(() => ({
@@ -24,13 +27,16 @@ function loadChunk(): void {
 /** Keeps a screen's code out of start-up. Unlike `React.lazy`, a loaded screen never suspends and a failed load can retry. */
 export function createLazyScreen<TProps extends object>(
   selectScreen: (chunk: LazyChunk) => ComponentType<TProps>,
-  { drawsPlaceholder = true } = {},
+  { loadsInBackground = false } = {},
 ): ComponentType<TProps> {
   return function LazyScreen(props: TProps) {
     const { chunk, hasFailed } = useChunkStore();
-    useEffect(() => loadChunk(), []);
+    useEffect(() => {
+      const timer = setTimeout(loadChunk, loadsInBackground ? BACKGROUND_LOAD_DELAY_MS : 0);
+      return () => clearTimeout(timer);
+    }, []);
     if (chunk) return createElement(selectScreen(chunk), props);
-    if (!drawsPlaceholder) return null;
+    if (loadsInBackground) return null;
     if (!hasFailed) return <Spinner />;
     return (
       <EmptyState icon={WifiOff} title="This screen could not be loaded" message={MESSAGES.noConnection}>

@@ -1,9 +1,9 @@
-import { Image } from "expo-image";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { getInitials } from "../../domain/text";
 import { createThemedStyles } from "../../hooks/useActiveTheme";
 import { useMediaUrl } from "../../hooks/useMediaUrl";
 import { AppText } from "./AppText";
+import { AvatarPhoto } from "./AvatarPhoto";
 
 /** The initials stay under the photo, so they show while it loads and when it cannot. */
 export function Avatar({
@@ -27,14 +27,7 @@ export function Avatar({
       >
         {getInitials(name)}
       </AppText>
-      {uri !== null && photoPath !== null && (
-        <Image
-          source={{ uri, cacheKey: photoPath }}
-          recyclingKey={photoPath}
-          accessibilityLabel={name}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri !== null && photoPath !== null && <AvatarPhoto uri={uri} photoPath={photoPath} name={name} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { isChildEnrolled, type Child } from "../office/child";
 import type { Facility } from "../office/facility";
+import type { Outcome } from "../outcome";
 import { applyQueuedActions, isUnsynced, type QueueItem } from "../queue/queueItem";
 import type { LocalDate } from "../schemas";
 import { sortByName } from "../text";
@@ -33,10 +34,24 @@ export interface AttendanceSources {
   colleagueItems: readonly AttendanceItem[];
 }
 
+const outcomesByAction = new WeakMap<
+  AttendanceAction,
+  { day: AttendanceDay; outcome: Outcome<AttendanceDay> }
+>();
+
+/** Rows are rebuilt at every commit and snapshot, so a draining queue would otherwise be applied over and over. */
+function applyActionOnce(day: AttendanceDay, action: AttendanceAction): Outcome<AttendanceDay> {
+  const cached = outcomesByAction.get(action);
+  if (cached?.day === day) return cached.outcome;
+  const outcome = applyAttendanceAction(day, action);
+  outcomesByAction.set(action, { day, outcome });
+  return outcome;
+}
+
 function buildRow(storedDay: AttendanceDay, child: Child | null, sources: AttendanceSources): AttendanceRow {
   const targetsDay = (item: AttendanceItem) => item.action.documentId === storedDay.id;
   const ownItems = sources.ownItems.filter(targetsDay);
-  const ownDay = applyQueuedActions(storedDay, storedDay.history.length, ownItems, applyAttendanceAction);
+  const ownDay = applyQueuedActions(storedDay, storedDay.history.length, ownItems, applyActionOnce);
 
   let day = ownDay;
   const waitingItems: AttendanceItem[] = [];

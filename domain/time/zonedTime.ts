@@ -15,12 +15,33 @@ const FORMER_ZONE_NAMES: Record<string, string> = {
   "Pacific/Kanton": "Pacific/Enderbury",
 };
 
-function resolveZoneName(timezone: string): string {
-  return FORMER_ZONE_NAMES[timezone] ?? timezone;
+/** Every zone changes its clocks on a quarter hour in UTC. */
+const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
+const MAX_CACHED_OFFSETS = 5_000;
+
+/** Luxon asks `Intl` for each offset, which costs more than the rest of a conversion, above all on Hermes. */
+class CachingZone extends IANAZone {
+  private readonly offsetsByInterval = new Map<number, number>();
+
+  override offset(epochMs: number): number {
+    const interval = Math.floor(epochMs / OFFSET_INTERVAL_MS);
+    const offset = this.offsetsByInterval.get(interval) ?? super.offset(epochMs);
+    if (this.offsetsByInterval.size >= MAX_CACHED_OFFSETS) this.offsetsByInterval.clear();
+    this.offsetsByInterval.set(interval, offset);
+    return offset;
+  }
+}
+
+const zonesByName = new Map<string, CachingZone>();
+
+function getZone(timezone: string): CachingZone {
+  const zone = zonesByName.get(timezone) ?? new CachingZone(FORMER_ZONE_NAMES[timezone] ?? timezone);
+  if (zone.isValid) zonesByName.set(timezone, zone);
+  return zone;
 }
 
 function convertInstant(instant: Date, timezone: string): DateTime {
-  return DateTime.fromMillis(instant.getTime(), { zone: resolveZoneName(timezone), locale: LOCALE });
+  return DateTime.fromMillis(instant.getTime(), { zone: getZone(timezone), locale: LOCALE });
 }
 
 function convertDate(date: LocalDate): DateTime {
@@ -42,7 +63,7 @@ export function getTimeInZone(instant: Date, timezone: string): TimeOfDay {
 /** A `time` that a clock change repeats resolves to its first occurrence; one that it skips moves forward. */
 export function getInstantInZone(date: LocalDate, time: TimeOfDay, timezone: string): Date {
   const occurrences = DateTime.fromISO(`${date}T${time}`, {
-    zone: resolveZoneName(timezone),
+    zone: getZone(timezone),
     locale: LOCALE,
   }).getPossibleOffsets();
   return new Date(Math.min(...occurrences.map((occurrence) => occurrence.toMillis())));
