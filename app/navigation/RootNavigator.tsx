@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from "@react-navigation/native";
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState } from "react";
 import { useSession } from "../../contexts/SessionContext";
@@ -10,10 +10,10 @@ import { useSelectedClass } from "../../hooks/useSelectedClass";
 import { ClassPickerScreen } from "../account/ClassPickerScreen";
 import { RecoveryBoundary } from "../RecoveryBoundary";
 import { createLazyScreen } from "./lazyScreen";
+import { LINKING } from "./linking";
 import type { StackParamList } from "./routeTypes";
 import { STACK_ROUTES } from "./stackRoutes";
 import { TabNavigator } from "./TabNavigator";
-import { TAB_ROUTES } from "./tabRoutes";
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -21,18 +21,6 @@ const Stack = createNativeStackNavigator<StackParamList>();
 const BackgroundTasks = createLazyScreen((chunk) => chunk.BackgroundTasks, {
   loadsInBackground: true,
 });
-
-function getPathsByName(routes: { name: string; path: string }[]): Record<string, string> {
-  return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
-}
-
-const LINKING: LinkingOptions<StackParamList> = {
-  prefixes: ["plumlet://"],
-  config: {
-    initialRouteName: "Tabs",
-    screens: { Tabs: { screens: getPathsByName(TAB_ROUTES) }, ...getPathsByName(STACK_ROUTES) },
-  },
-};
 
 /** The class picker comes first. It does not interrupt later, such as when an admin adds the first class. */
 function TabsScreen() {
