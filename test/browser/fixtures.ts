@@ -2,6 +2,7 @@ import { test as baseTest, expect } from "@playwright/test";
 import { closeClients } from "../support/testClient";
 import { createTestFacility, type TestFacility } from "../support/testFacility";
 import { Device } from "./pages/Device";
+import { trackFirestoreChannels } from "./trackFirestoreChannels";
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
@@ -19,17 +20,20 @@ export const test = baseTest.extend<Fixtures>({
 
   openDevice: async ({ browser }, provide) => {
     const contexts = [];
+    const channelTerminators = [];
     const pageErrors = [];
     await provide(async (options = {}) => {
       // The device's zone differs from every test facility's, so any use of local time shows.
       const context = await browser.newContext({ viewport: PHONE, timezoneId: "Asia/Kathmandu", ...options });
       contexts.push(context);
+      channelTerminators.push(trackFirestoreChannels(context));
       const page = await context.newPage();
       page.on("pageerror", (error) => pageErrors.push(error.stack));
       await page.goto("/");
       return new Device(page);
     });
     await Promise.all([...contexts.map((context) => context.close()), closeClients()]);
+    await Promise.all(channelTerminators.map((terminateChannels) => terminateChannels()));
     expect(pageErrors).toEqual([]);
   },
 });
