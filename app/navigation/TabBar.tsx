@@ -2,20 +2,18 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { ScrollView, View } from "react-native";
 import { TabButton } from "../../components/ui/TabButton";
 import { LAYOUT, SPACING } from "../../constants/theme";
-import { useUnseenPostCount } from "../../hooks/board/useUnseenPostCount";
-import { useUnreadParentEntryCount } from "../../hooks/book/useUnreadParentEntryCount";
-import { useUnreadNoticeCount } from "../../hooks/notices/useUnreadNoticeCount";
 import { createThemedStyles } from "../../hooks/useActiveTheme";
-import type { TabParamList } from "./routeTypes";
+import type { UnreadCounts } from "./TabDataListener";
 import { TAB_ROUTES } from "./tabRoutes";
 
-export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps & { isRail: boolean }) {
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  isRail,
+  unreadCounts,
+}: BottomTabBarProps & { isRail: boolean; unreadCounts: UnreadCounts }) {
   const styles = useStyles();
-  const unreadCounts: Partial<Record<keyof TabParamList, number>> = {
-    Book: useUnreadParentEntryCount(),
-    Notices: useUnreadNoticeCount(),
-    Board: useUnseenPostCount(),
-  };
   const buttons = TAB_ROUTES.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => (
     <TabButton
       key={name}

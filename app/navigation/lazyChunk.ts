@@ -16,3 +16,4 @@ export * from "../roster/screens";
 export * from "../safety/screens";
 export * from "../settings/screens";
 export * from "../sleep/screens";
+export { TabDataListener } from "./TabDataListener";
