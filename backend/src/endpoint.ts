@@ -27,7 +27,13 @@ interface OperationHandler {
 
 export const requestSchema = v.object({ facilityId: idSchema, operation: v.string(), input: v.unknown() });
 
-const TRANSIENT_STATUSES = [GrpcStatus.ABORTED, GrpcStatus.UNAVAILABLE, GrpcStatus.DEADLINE_EXCEEDED];
+const TRANSIENT_STATUSES = [
+  GrpcStatus.ABORTED,
+  GrpcStatus.UNAVAILABLE,
+  GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.CANCELLED,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+];
 
 export function parseInput<TSchema extends v.GenericSchema>(
   schema: TSchema,

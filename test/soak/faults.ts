@@ -1,9 +1,7 @@
-import { getFirestore } from "firebase-admin/firestore";
 import { signOut } from "firebase/auth";
-import { getCollection } from "../../backend/src/firestore";
 import type { Random } from "../../dev/seed/random";
-import { updateStaffOperation } from "../../domain/office/operations";
-import { getDateInZone, MINUTE_MS } from "../../domain/time/zonedTime";
+import { moveChildrenOperation, updateStaffOperation } from "../../domain/office/operations";
+import { MINUTE_MS } from "../../domain/time/zonedTime";
 import { callOperation } from "../../lib/firebase/callOperation";
 import type { DeviceConditions } from "./appProcess";
 import type { SoakDevice } from "./soakDevice";
@@ -27,26 +25,6 @@ function defineNetworkFault(network: DeviceConditions["network"]) {
     device.setConditions({ network });
     scheduleRecovery(() => device.setConditions({ network: "healthy" }));
   };
-}
-
-/**
- * Writes what the office's callable writes. The callable queries inside a transaction, which in the emulator locks
- * whole collections, and so starves under the devices' constant writes.
- */
-async function moveChild({ world: { facility, children, classIds }, random }: FaultContext) {
-  const childId = random.pickItem(children).id;
-  const classId = random.pickItem(classIds);
-  const today = getDateInZone(new Date(), facility.timezone);
-  const batch = getFirestore()
-    .batch()
-    .update(getCollection(facility.id, "children").doc(childId), { classId });
-  for (const collectionName of ["attendance", "dailyEntries", "lateAdditions"] as const) {
-    const query = getCollection(facility.id, collectionName)
-      .where("childId", "==", childId)
-      .where("date", ">=", today);
-    for (const document of (await query.get()).docs) batch.update(document.ref, { classId });
-  }
-  await batch.commit();
 }
 
 /** Faults are injected in this order, round after round, so that even a short run has each of them. */
@@ -79,5 +57,11 @@ export const FAULTS: Record<string, (context: FaultContext) => unknown> = {
     );
   },
 
-  "child moved": moveChild,
+  "child moved": ({ world, random }) =>
+    callOperation(
+      world.adminClient,
+      moveChildrenOperation,
+      { childIds: [random.pickItem(world.children).id], classId: random.pickItem(world.classIds) },
+      OFFICE_TIMEOUT_MS,
+    ),
 };
