@@ -29,3 +29,7 @@ test.each([
 ])("%s in %s ends at %s", (date, timezone, expected) => {
   expect(getDayEndInZone(date, timezone)).toEqual(new Date(expected));
 });
+
+test("the system zone gives the device's own date", () => {
+  expect(getDateInZone(new Date(2027, 1, 15, 23, 30), "system")).toBe("2027-02-15");
+});

@@ -1,4 +1,4 @@
-import { DateTime, IANAZone } from "luxon";
+import { DateTime, IANAZone, Info, type Zone } from "luxon";
 import type { LocalDate, TimeOfDay } from "../schemas";
 
 export const MINUTE_MS = 60_000;
@@ -32,10 +32,16 @@ class CachingZone extends IANAZone {
   }
 }
 
-const zonesByName = new Map<string, CachingZone>();
+const zonesByName = new Map<string, Zone>();
 
-function getZone(timezone: string): CachingZone {
-  const zone = zonesByName.get(timezone) ?? new CachingZone(FORMER_ZONE_NAMES[timezone] ?? timezone);
+/** `timezone` is an IANA name, a fixed offset such as "UTC+9", or "system" for the device's zone. */
+function createZone(timezone: string): Zone {
+  const zone = Info.normalizeZone(FORMER_ZONE_NAMES[timezone] ?? timezone);
+  return zone.type === "iana" ? new CachingZone(zone.name) : zone;
+}
+
+function getZone(timezone: string): Zone {
+  const zone = zonesByName.get(timezone) ?? createZone(timezone);
   if (zone.isValid) zonesByName.set(timezone, zone);
   return zone;
 }
