@@ -14,6 +14,7 @@ import { summarizeRecord } from "../../domain/book/entryText";
 import { describeRepeatedMeal } from "../../domain/room/roomMeal";
 import { reviewDrafts, type ReviewedDraft } from "../../domain/room/sendReview";
 import { formatCount } from "../../domain/text";
+import { hasUnreachedSource } from "../../hooks/book/useDayDocuments";
 import { useEntryRows } from "../../hooks/book/useEntryRows";
 import { useEntrySender } from "../../hooks/book/useEntrySender";
 import { useUploads } from "../../hooks/media/useUploads";
@@ -21,7 +22,7 @@ import { useChildChoices } from "../../hooks/room/useChildChoices";
 import { useRoom } from "../../hooks/room/useRoom";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useToday } from "../../hooks/useNow";
-import { getLoadedData, mapLoadState } from "../../stores/loadState";
+import { getLoadedData, LOADING, mapLoadState } from "../../stores/loadState";
 import { presentToast } from "../../stores/toastStore";
 import type { StackScreenProps } from "../navigation/routeTypes";
 
@@ -36,7 +37,10 @@ export function SendAllScreen({ navigation, route }: StackScreenProps<"SendAll">
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   const uploads = useUploads({ collection: "dailyEntries" });
-  const draftsState = mapLoadState(useEntryRows(classId, date), (rows) => reviewDrafts(rows, uploads));
+  const rowsState = useEntryRows(classId, date);
+  // On a slow link, entries that are still on their way must not be reviewed as empty.
+  const isLoading = isOnline && hasUnreachedSource(rowsState);
+  const draftsState = isLoading ? LOADING : mapLoadState(rowsState, (rows) => reviewDrafts(rows, uploads));
   const drafts = getLoadedData(draftsState) ?? [];
   const readyDrafts = drafts.filter(({ blocker }) => blocker === null);
   const chosenDrafts = readyDrafts.filter((draft) => inclusions.getChoice(draft) ?? true);
