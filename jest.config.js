@@ -28,6 +28,8 @@ function createNativeProject(platform) {
 module.exports = {
   // The first call to an emulated function starts a Node process.
   testTimeout: 60_000,
+  // Emulator tests mostly wait, so they overlap well even on two cores.
+  maxWorkers: 3,
   projects: [
     {
       ...nodeProject,

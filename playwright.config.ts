@@ -15,6 +15,7 @@ export default defineConfig({
     baseURL: `http://${LOOPBACK_HOST}:${WEB_PORT}`,
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: getLaunchOptions(),
+    // The headless shell opens a context for a fraction of the full browser's processor time.
+    launchOptions: getLaunchOptions(["chromium-headless-shell", "chromium"]),
   },
 });
