@@ -82,7 +82,7 @@ export function createDataCache(storage: CacheStorage, clock: Clock, watchSource
 
   function startListener(subscription: Subscription): void {
     const { source } = subscription;
-    const retry = () => {
+    const retryListener = () => {
       setSourceState(source, LOADING);
       startListener(subscription);
     };
@@ -110,14 +110,24 @@ export function createDataCache(storage: CacheStorage, clock: Clock, watchSource
           return setSourceState(source, state.isLive ? { ...state, isLive: false } : state);
         await subscription.restored;
         if (getSourceState(source).status === "loading")
-          setSourceState(source, { status: "failed", reason: "offline", message: NOT_CACHED_MESSAGE, retry });
+          setSourceState(source, {
+            status: "failed",
+            reason: "offline",
+            message: NOT_CACHED_MESSAGE,
+            retry: retryListener,
+          });
       },
 
       onError(error) {
         if (isPermissionError(error)) trackWrite(storage.removeResult(source));
         // The next subscriber may have access again, and must not inherit this error.
         if (subscription.subscriberCount === 0) return closeSubscription(subscription);
-        setSourceState(source, { status: "failed", reason: "error", message: describeError(error), retry });
+        setSourceState(source, {
+          status: "failed",
+          reason: "error",
+          message: describeError(error),
+          retry: retryListener,
+        });
       },
     });
   }
@@ -163,5 +173,3 @@ export function createDataCache(storage: CacheStorage, clock: Clock, watchSource
     close: () => subscriptionsByKey.forEach(closeSubscription),
   };
 }
-
-export type DataCache = ReturnType<typeof createDataCache>;

@@ -2,7 +2,7 @@ import { useState } from "react";
 import * as v from "valibot";
 import { DiscardGuard } from "../../components/ui/DiscardGuard";
 import { MealChoiceCard, type MealChoice } from "../../components/room/MealChoiceCard";
-import { MenuCard } from "../../components/room/MenuCard";
+import { MealMenuCard } from "../../components/room/MealMenuCard";
 import { RoomList } from "../../components/room/RoomList";
 import { RoundButton } from "../../components/room/RoundButton";
 import { Banner } from "../../components/ui/Banner";
@@ -81,7 +81,7 @@ export function RoomMealScreen({ route }: StackScreenProps<"RoomMeal">) {
       <RoomList
         state={rowsState}
         header={
-          <MenuCard
+          <MealMenuCard
             control={control}
             mealName={mealName}
             recentMenus={recentMenus}

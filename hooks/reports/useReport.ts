@@ -32,7 +32,7 @@ export function useReport<TInput extends v.GenericSchema, TRow>(
   const [retryCount, setRetryCount] = useState(0);
   const inputKey = JSON.stringify(input);
 
-  function retry() {
+  function retryRequest() {
     setResult(null);
     setRetryCount((count) => count + 1);
   }
@@ -42,7 +42,7 @@ export function useReport<TInput extends v.GenericSchema, TRow>(
       const { rows, malformedIds } = await callOperation(client, operation, input, REPORT_TIMEOUT_MS);
       return { status: "ready", data: rows, isLive: false, syncedAt: clock.getNow(), malformedIds };
     } catch (error) {
-      return { status: "failed", reason: "error", message: describeError(error), retry };
+      return { status: "failed", reason: "error", message: describeError(error), retry: retryRequest };
     }
   });
 
@@ -56,7 +56,9 @@ export function useReport<TInput extends v.GenericSchema, TRow>(
   }, [fetchState, inputKey, isFocused, isOnline, isSyncing, retryCount]);
 
   if (result?.inputKey === inputKey) return result.state;
-  return isOnline ? LOADING : { status: "failed", reason: "offline", message: OFFLINE_MESSAGE, retry };
+  return isOnline
+    ? LOADING
+    : { status: "failed", reason: "offline", message: OFFLINE_MESSAGE, retry: retryRequest };
 }
 
 /** Null until the report has loaded, and when it has no rows. */

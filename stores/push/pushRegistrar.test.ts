@@ -49,7 +49,7 @@ async function startRegistrar(subscriber) {
   return registrar;
 }
 
-async function reconnect() {
+async function restoreConnection() {
   isOnline = true;
   await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
 }
@@ -64,14 +64,14 @@ test("push is reported as on only once the server holds the token", async () => 
   isOnline = false;
   const { store } = await startRegistrar(NOOR);
   expect(store.getState().status).toBe("pending");
-  await reconnect();
+  await restoreConnection();
   expect(store.getState().status).toBe("on");
 });
 
 test("a retry does not ask for permission again", async () => {
   isOnline = false;
   await startRegistrar(NOOR);
-  await reconnect();
+  await restoreConnection();
   expect(dependencies.pushGateway.register).toHaveBeenCalledTimes(1);
 });
 
@@ -93,6 +93,6 @@ test("after an offline sign-out only the next user holds the token", async () =>
   isOnline = false;
   await setSubscriber(registrar, null);
   await setSubscriber(registrar, SAM);
-  await reconnect();
+  await restoreConnection();
   expect(getTokenHolders()).toEqual(["sam"]);
 });

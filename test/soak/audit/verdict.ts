@@ -1,5 +1,5 @@
 import type { Refusal } from "../../../domain/outcome";
-import type { LedgerItem } from "../ledger";
+import type { RecordedAction } from "../ledger";
 
 export type Verdict = "stored" | "no-op" | "refused" | "lost" | "duplicated";
 
@@ -16,12 +16,12 @@ export function isSameInstant(first: Date | null | undefined, second: Date): boo
 }
 
 /** A send is never replayed, and someone who has left the class cannot read its entries or sleep checks. */
-function isOutcomeUnknowable({ action }: LedgerItem, refusal: Refusal): boolean {
+function isOutcomeUnknowable({ action }: RecordedAction, refusal: Refusal): boolean {
   if (action.kind === "dailyEntry" && action.intent.type !== "change") return true;
   return refusal.type === "denied" && (action.kind === "dailyEntry" || action.kind === "sleepCheck");
 }
 
-export function getVerdict(item: LedgerItem, { copyCount, isNoOp = false }: Evidence): Verdict {
+export function getVerdict(item: RecordedAction, { copyCount, isNoOp = false }: Evidence): Verdict {
   const { sync } = item;
   if (copyCount > 1) return "duplicated";
   // An action that is stored and also refused was run twice: its replay did not recognise it.

@@ -18,7 +18,13 @@ interface MenuCardProps {
   onSelectMenu(menu: string): void;
 }
 
-export function MenuCard({ control, mealName, recentMenus, onSelectMealName, onSelectMenu }: MenuCardProps) {
+export function MealMenuCard({
+  control,
+  mealName,
+  recentMenus,
+  onSelectMealName,
+  onSelectMenu,
+}: MenuCardProps) {
   return (
     <Card>
       <RadioGroup
