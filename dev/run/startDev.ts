@@ -57,8 +57,8 @@ runSupervised(async () => {
         ...OFFLINE_EXPO_ENV,
         NODE_OPTIONS: "--dns-result-order=ipv4first",
         // Metro serves no separate chunk for a file outside its root, which here is dev/.
-      EXPO_NO_METRO_LAZY: "1",
-      EXPO_PUBLIC_EMULATOR_HOST: lanHost ?? LOOPBACK_HOST,
+        EXPO_NO_METRO_LAZY: "1",
+        EXPO_PUBLIC_EMULATOR_HOST: lanHost ?? LOOPBACK_HOST,
       },
     },
   );
